@@ -1,0 +1,3 @@
+export * from './client-name';
+export * from './positions';
+export * from './schemas';

@@ -1,0 +1,6 @@
+export * from './calendar-date';
+export * from './collections';
+export * from './countries';
+export * from './field-schemas';
+export * from './problem';
+export * from './search-key';

@@ -1,0 +1,2 @@
+export * from './contract-term';
+export * from './schemas';

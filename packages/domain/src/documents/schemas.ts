@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+import { createNameSchema, idSchema, recordFields, timestampSchema } from '../common';
+
+export const documentInputSchema = z.object({ title: createNameSchema('Enter a title') });
+export type DocumentInput = z.output<typeof documentInputSchema>;
+
+/** The server's `storagePath` is deliberately absent: it is never sent. */
+export const documentSchema = documentInputSchema.extend({
+  ...recordFields,
+  clientId: idSchema,
+  mimeType: z.string(),
+  sizeBytes: z.number().int(),
+  uploadedBy: idSchema,
+  uploadedAt: timestampSchema,
+});
+export type ClientDocument = z.output<typeof documentSchema>;

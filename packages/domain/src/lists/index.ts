@@ -1,1 +1,2 @@
+export * from './list-status';
 export * from './schemas';

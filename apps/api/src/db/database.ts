@@ -1,0 +1,74 @@
+import { userInfo } from 'node:os';
+
+import { sql } from 'drizzle-orm';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+
+const WRITE_LOCK_ID = 1;
+const READ_POOL_SIZE = 10;
+const WRITE_POOL_SIZE = 3;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+// node-postgres takes its default role from USER, which service managers leave unset.
+pg.defaults.user ??= userInfo().username;
+
+export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
+export type QueryExecutor = NodePgDatabase | Transaction;
+
+export interface Database {
+  reader: NodePgDatabase;
+  /**
+   * Runs `operation` while holding the global write lock. Every write to a replicated table uses
+   * it: the lock makes change numbers follow commit order, so a sync cursor never skips a change.
+   */
+  runWriteTransaction<Result>(
+    operation: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result>;
+  /** Returns an unconnected client outside the pools, for LISTEN and session-level locks. */
+  createDedicatedClient(): pg.Client;
+  close(): Promise<void>;
+}
+
+/** Prevents an unhandled `error` event. The failure also rejects the query that it affects. */
+function ignoreConnectionError(): void {}
+
+function createPool(config: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool(config);
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  return pool;
+}
+
+export function openDatabase(connectionString: string): Database {
+  const config = {
+    connectionString,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  };
+  const readPool = createPool({ ...config, max: READ_POOL_SIZE });
+  // A separate pool, so that writers waiting for the lock cannot exhaust the read pool.
+  const writePool = createPool({ ...config, max: WRITE_POOL_SIZE });
+
+  return {
+    reader: drizzle(readPool, { casing: 'snake_case' }),
+    async runWriteTransaction(operation) {
+      const client = await writePool.connect();
+      try {
+        return await drizzle(client, { casing: 'snake_case' }).transaction(async (transaction) => {
+          await transaction.execute(sql`SELECT pg_advisory_xact_lock(${WRITE_LOCK_ID})`);
+          return operation(transaction);
+        });
+      } finally {
+        client.release();
+      }
+    },
+    createDedicatedClient: () => new pg.Client(config).on('error', ignoreConnectionError),
+    async close() {
+      await Promise.all([readPool.end(), writePool.end()]);
+    },
+  };
+}
+
+export async function checkConnection(database: Database): Promise<void> {
+  await database.reader.execute(sql`SELECT 1`);
+}

@@ -1,0 +1,14 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export interface Clock {
+  /** Returns the current time as an ISO 8601 UTC string. */
+  getTimestamp(): string;
+}
+
+export const systemClock: Clock = { getTimestamp: () => new Date().toISOString() };
+
+export function addMilliseconds(timestamp: string, durationMs: number): string {
+  return new Date(Date.parse(timestamp) + durationMs).toISOString();
+}

@@ -1,0 +1,29 @@
+import { credentialsSchema, sessionSchema } from '@openside/domain';
+
+import type { ApiPlugin } from '../../dependencies';
+import { noContentResponse } from '../../lib/record-schemas';
+import { PUBLIC_ACCESS } from '../../plugins/access-control';
+import { deleteSession } from './repository';
+import { signIn } from './sign-in-service';
+
+export const authRoutes: ApiPlugin = async (app, dependencies) => {
+  const { database } = dependencies;
+
+  app.post(
+    '/auth/login',
+    {
+      config: PUBLIC_ACCESS,
+      schema: { body: credentialsSchema, response: { 200: sessionSchema } },
+    },
+    ({ body, ip }) => signIn(dependencies, body, ip),
+  );
+
+  app.post(
+    '/auth/logout',
+    { schema: { response: noContentResponse } },
+    async ({ session }, reply) => {
+      await database.runWriteTransaction((transaction) => deleteSession(transaction, session.id));
+      return reply.code(204).send();
+    },
+  );
+};

@@ -1,0 +1,5 @@
+import type { AnswerStatus, SubmissionStatus } from './schemas';
+
+export function isAnswerStatus(status: SubmissionStatus): status is AnswerStatus {
+  return status === 'interested' || status === 'rejected';
+}

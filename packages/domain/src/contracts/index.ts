@@ -1,2 +1,5 @@
+export * from './agenda';
+export * from './contract-summary';
 export * from './contract-term';
+export * from './deadlines';
 export * from './schemas';

@@ -1,1 +1,2 @@
+export * from './permit-rules';
 export * from './schemas';

@@ -1,0 +1,32 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { buildContract, buildOption } from '../../test/builders';
+import {
+  findSuccessor,
+  getContractPhase,
+  isInFinalYear,
+  summarizeContract,
+} from './contract-summary';
+
+test('a contract past its end with nothing pending has ended', () => {
+  assert.equal(getContractPhase(summarizeContract(buildContract()), '2025-07-01'), 'ended');
+});
+
+test('a contract past its end with a pending option still runs', () => {
+  assert.equal(
+    getContractPhase(summarizeContract(buildContract(), [buildOption()]), '2025-07-01'),
+    'running',
+  );
+});
+
+test('the final year starts 365 days before the end', () => {
+  assert.equal(isInFinalYear('2026-06-30', '2025-06-29'), false);
+  assert.equal(isInFinalYear('2026-06-30', '2025-06-30'), true);
+});
+
+test('the parent contract of a loan is not its successor', () => {
+  const parent = summarizeContract(buildContract({ guaranteedEndDate: '2027-06-30' }));
+  const loan = summarizeContract(buildContract({ startDate: '2024-07-01' }));
+  assert.equal(findSuccessor(loan, [parent, loan]), null);
+});

@@ -5,10 +5,14 @@ import type { Dependencies } from './dependencies';
 import { createLoggerOptions } from './lib/logger-options';
 import { authRoutes } from './modules/auth/routes';
 import { clientRoutes } from './modules/clients/routes';
+import { clubPageRoutes } from './modules/club-page/routes';
 import { clubRoutes } from './modules/clubs/routes';
 import { contractRoutes } from './modules/contracts/routes';
+import { documentRoutes } from './modules/documents/routes';
+import { exportRoutes } from './modules/exports/routes';
 import { feedRoutes } from './modules/feed/routes';
 import { healthRoutes } from './modules/health/routes';
+import { importRoutes } from './modules/imports/routes';
 import { listRoutes } from './modules/lists/routes';
 import { marketRoutes } from './modules/market/routes';
 import { noteRoutes } from './modules/notes/routes';
@@ -27,10 +31,14 @@ const MAX_JSON_BODY_BYTES = 1024 * 1024;
 const ROUTE_PLUGINS = [
   authRoutes,
   clientRoutes,
+  clubPageRoutes,
   clubRoutes,
   contractRoutes,
+  documentRoutes,
+  exportRoutes,
   feedRoutes,
   healthRoutes,
+  importRoutes,
   listRoutes,
   marketRoutes,
   noteRoutes,

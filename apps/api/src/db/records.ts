@@ -99,8 +99,9 @@ export async function findEarlierInsert<Name extends CollectionName>(
     .from(recordChanges)
     .where(and(eq(recordChanges.collection, collection), eq(recordChanges.recordId, id)));
   if (!change) return undefined;
-  if (change.isDeleted)
+  if (change.isDeleted) {
     throw new ProblemError('RECORD_DELETED', `${collection} record ${id} was deleted`);
+  }
   return { record: await getRecord(transaction, collection, id), isCreated: false };
 }
 

@@ -42,6 +42,7 @@ export async function updateClient(
 
 export async function archiveClient(transaction: Transaction, id: string): Promise<void> {
   const client = await findRecord(transaction, 'clients', id);
-  if (client && !client.archived)
+  if (client && !client.archived) {
     await updateRecord(transaction, 'clients', id, { archived: true });
+  }
 }

@@ -49,8 +49,9 @@ async function replaceClauses(
       await updateRecord(transaction, collection, clause.id, clause);
     } else {
       const { isCreated } = await insertRecord(transaction, collection, clause);
-      if (!isCreated)
+      if (!isCreated) {
         throw createFieldError(`${collection}.${index}.id`, 'This id is already used');
+      }
     }
   }
   for (const id of remainingIds) await deleteRecord(transaction, collection, id);

@@ -33,8 +33,9 @@ export async function recordListEvent(
   const isFirstOpening = event === 'opened' && list.openedAt === null;
   if (status === list.status && !isFirstOpening) return list;
 
-  if (isFirstOpening)
+  if (isFirstOpening) {
     await insertFeedItem(transaction, { kind: 'list_opened', refId: list.id }, origin);
+  }
   return updateRecord(transaction, 'lists', list.id, {
     status,
     sentAt: list.sentAt ?? origin.timestamp,

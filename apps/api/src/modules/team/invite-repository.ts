@@ -1,6 +1,5 @@
-import { and, eq, gt, isNull } from 'drizzle-orm';
-
 import type { Agent } from '@openside/domain';
+import { and, eq, gt, isNull } from 'drizzle-orm';
 
 import type { QueryExecutor, Transaction } from '../../db/database';
 import { agents, invites } from '../../db/tables';

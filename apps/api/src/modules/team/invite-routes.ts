@@ -20,7 +20,7 @@ import {
 } from './invite-service';
 
 export const inviteRoutes: ApiPlugin = async (app, dependencies) => {
-  const { config, database, mailer } = dependencies;
+  const { config, mailer } = dependencies;
 
   app.post(
     '/invites',

@@ -1,0 +1,3 @@
+import type { ApiPlugin } from '../../dependencies';
+
+export const importRoutes: ApiPlugin = async () => {};

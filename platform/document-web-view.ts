@@ -1,0 +1,4 @@
+export interface DocumentWebViewProps {
+  url: string;
+  onHttpError(statusCode: number): void;
+}

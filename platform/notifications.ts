@@ -1,0 +1,3 @@
+export interface Notifications {
+  cancelAllNotifications(): Promise<void>;
+}

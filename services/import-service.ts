@@ -1,0 +1,7 @@
+import type { CoreServices } from './core-services';
+
+export type ImportService = object;
+
+export function createImportService(_core: CoreServices): ImportService {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { CoreServices } from './core-services';
+
+export type ListService = object;
+
+export function createListService(_core: CoreServices): ListService {
+  return {};
+}

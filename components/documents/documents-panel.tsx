@@ -1,0 +1,3 @@
+export function DocumentsPanel(_props: { clientId: string }): null {
+  return null;
+}

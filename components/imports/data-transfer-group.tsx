@@ -1,0 +1,3 @@
+export function DataTransferGroup(): null {
+  return null;
+}

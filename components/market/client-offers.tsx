@@ -1,0 +1,3 @@
+export function ClientOffers(_props: { clientId: string }): null {
+  return null;
+}

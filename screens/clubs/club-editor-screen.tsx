@@ -1,0 +1,3 @@
+export function ClubEditorScreen(): null {
+  return null;
+}

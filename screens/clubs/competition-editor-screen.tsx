@@ -1,0 +1,3 @@
+export function CompetitionEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DocumentEditorScreen(): null {
+  return null;
+}

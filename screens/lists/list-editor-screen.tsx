@@ -1,0 +1,3 @@
+export function ListEditorScreen(): null {
+  return null;
+}

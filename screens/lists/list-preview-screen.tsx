@@ -1,0 +1,3 @@
+export function ListPreviewScreen(): null {
+  return null;
+}

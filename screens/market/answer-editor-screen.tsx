@@ -1,0 +1,3 @@
+export function AnswerEditorScreen(): null {
+  return null;
+}

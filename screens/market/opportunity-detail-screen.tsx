@@ -1,0 +1,3 @@
+export function OpportunityDetailScreen(): null {
+  return null;
+}

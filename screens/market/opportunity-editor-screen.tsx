@@ -1,0 +1,3 @@
+export function OpportunityEditorScreen(): null {
+  return null;
+}

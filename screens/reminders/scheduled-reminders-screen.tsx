@@ -1,0 +1,3 @@
+export function ScheduledRemindersScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PasswordEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AgentDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function InviteEditorScreen(): null {
+  return null;
+}

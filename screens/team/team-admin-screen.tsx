@@ -1,0 +1,3 @@
+export function TeamAdminScreen(): null {
+  return null;
+}

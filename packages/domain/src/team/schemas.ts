@@ -1,6 +1,16 @@
 import { z } from 'zod';
 
-import { emailSchema, recordFields, timestampSchema } from '../common';
+import {
+  createNameSchema,
+  createTextSchema,
+  emailSchema,
+  MAX_NAME_LENGTH,
+  optionalIdSchema,
+  recordFields,
+  timestampSchema,
+} from '../common';
+
+export const INVITE_VALIDITY_DAYS = 7;
 
 export const AGENT_STATUSES = ['invited', 'active', 'deactivated'] as const;
 export type AgentStatus = (typeof AGENT_STATUSES)[number];
@@ -19,3 +29,16 @@ export type Agent = z.output<typeof agentSchema>;
 
 export const inviteInputSchema = z.object({ email: emailSchema });
 export type InviteInput = z.output<typeof inviteInputSchema>;
+
+export const profileSchema = z.object({ name: createNameSchema('Enter your name') });
+
+/** An omitted or empty `name` and an omitted `isAdmin` keep the stored value. */
+export const agentUpdateSchema = z.object({
+  name: createTextSchema(MAX_NAME_LENGTH).optional(),
+  isAdmin: z.boolean().optional(),
+  updatedAt: timestampSchema,
+});
+export type AgentUpdate = z.output<typeof agentUpdateSchema>;
+
+/** A null `successorAgentId` stands for the acting admin. */
+export const deactivationSchema = z.object({ successorAgentId: optionalIdSchema });

@@ -1,7 +1,8 @@
+import { INVITE_VALIDITY_DAYS } from '@openside/domain';
+
 import type { Config } from '../../config';
 import type { Mail } from '../../lib/mailer';
 import { renderTemplate } from '../../lib/templates';
-import { INVITE_VALIDITY_DAYS } from './invite-service';
 
 export function buildInviteMail(config: Config, email: string, inviteUrl: string): Mail {
   const agencyName = config.AGENCY_NAME;

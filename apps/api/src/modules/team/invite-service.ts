@@ -1,4 +1,9 @@
-import type { Agent, InviteAcceptance, Session } from '@openside/domain';
+import {
+  type Agent,
+  INVITE_VALIDITY_DAYS,
+  type InviteAcceptance,
+  type Session,
+} from '@openside/domain';
 
 import type { Transaction } from '../../db/database';
 import { findRecords, insertRecord, updateRecord } from '../../db/records';
@@ -15,8 +20,6 @@ import {
   insertInvite,
   markInviteUsed,
 } from './invite-repository';
-
-export const INVITE_VALIDITY_DAYS = 7;
 
 interface InviteRequest {
   email: string;

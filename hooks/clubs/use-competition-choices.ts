@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { CompetitionSummary } from '@/stores/selectors/team';
+
+import { useReplica } from '../use-replica';
+import { useCompetitionSummaries } from './use-competition-summaries';
+import { useReservedRecordId } from './use-reserved-record-id';
+
+interface CompetitionChoices {
+  summaries: CompetitionSummary[];
+  getCompetitionName(competitionId: string): string;
+  handleAddCompetition(): void;
+}
+
+/** `onAdded` runs when the editor that `handleAddCompetition` opened has saved its competition. */
+export function useCompetitionChoices(
+  onAdded: (competitionId: string) => void,
+): CompetitionChoices {
+  const navigation = useNavigation();
+  const competitions = useReplica((replica) => replica.competitions);
+  const reserveId = useReservedRecordId('competitions', onAdded);
+
+  return {
+    summaries: useCompetitionSummaries(),
+    getCompetitionName: (competitionId) => competitions.get(competitionId)?.name ?? '',
+    handleAddCompetition: () =>
+      navigation.navigate('CompetitionEditor', { newCompetitionId: reserveId() }),
+  };
+}

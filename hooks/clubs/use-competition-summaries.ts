@@ -1,0 +1,7 @@
+import { type CompetitionSummary, selectCompetitionSummaries } from '@/stores/selectors/team';
+
+import { useReplica } from '../use-replica';
+
+export function useCompetitionSummaries(): CompetitionSummary[] {
+  return useReplica(selectCompetitionSummaries);
+}

@@ -10,8 +10,6 @@ import {
 import { OPTION_TITLES, PERMIT_KIND_LABELS } from '@/constants/labels/contracts';
 import type { Tone } from '@/constants/theme';
 
-import { joinDetails } from './format';
-
 const PARTY_PHRASES: Record<OptionParty, string> = {
   club: 'Club decides',
   player: 'Player decides',
@@ -34,10 +32,8 @@ export function getClauseTitle(clause: Clause): string {
 export function getClauseTerms(clause: Clause): string {
   if (clause.kind === 'exit') return clause.exit.condition;
   const { kind, party, extendsTo } = clause.option;
-  return joinDetails(
-    PARTY_PHRASES[party],
-    kind === 'extension' && extendsTo && `To ${formatDate(extendsTo)}`,
-  );
+  const endLine = kind === 'extension' && extendsTo ? `\nTo ${formatDate(extendsTo)}` : '';
+  return PARTY_PHRASES[party] + endLine;
 }
 
 /** Names the kind of a deadline, without any confidential value. */

@@ -7,6 +7,8 @@ import { Card } from '@/components/primitives/card';
 import { DetailGrid } from '@/components/primitives/detail-grid';
 import { RowGroup } from '@/components/primitives/list-row';
 import { Section } from '@/components/primitives/section';
+import { Column } from '@/components/primitives/stack';
+import { Text } from '@/components/primitives/text';
 import { CLIENT_TYPE_LABELS } from '@/constants/labels/clients';
 import { useNextDeadline } from '@/hooks/clients/use-client-records';
 import { useRecord } from '@/hooks/use-replica';
@@ -28,6 +30,7 @@ export function OverviewPanel({ summary, onSelectTab }: OverviewPanelProps): Rea
   const nextDeadline = useNextDeadline(client.id);
   const owner = useRecord('agents', client.ownerAgentId);
   const competition = useRecord('competitions', club?.competitionId);
+  const contactLine = [client.phone, client.email].filter(Boolean).join('\n');
 
   return (
     <>
@@ -62,10 +65,16 @@ export function OverviewPanel({ summary, onSelectTab }: OverviewPanelProps): Rea
               ),
               'Owner agent': owner?.name,
               'Mandate end': client.mandateEndDate ? formatDate(client.mandateEndDate) : NOT_SET,
-              Phone: client.phone,
-              'E-mail': client.email,
             }}
           />
+          {contactLine !== '' && (
+            <Column>
+              <Text variant="caption" color="textSecondary">
+                Contact
+              </Text>
+              <Text selectable>{contactLine}</Text>
+            </Column>
+          )}
         </Card>
       </Section>
       <ClientOffers clientId={client.id} />

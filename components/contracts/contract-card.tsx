@@ -59,7 +59,7 @@ export function ContractCard({ summary }: { summary: ContractSummary }): ReactEl
             <Row gap="xs" wrap>
               <Badge {...PHASE_BADGES[phase]} />
               {phase === 'running' && isInFinalYear(effectiveEndDate, today) && (
-                <Badge label="Final year" tone="warning" />
+                <Badge label="Final year" tone="info" />
               )}
             </Row>
           </Column>

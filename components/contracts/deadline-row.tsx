@@ -1,24 +1,21 @@
-import {
-  type Deadline,
-  getClientName,
-  getCountryName,
-  isInFinalYear,
-  isMissingExtensionEnd,
-} from '@openside/domain';
+import { type Deadline, getClientName, getCountryName } from '@openside/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { type BadgeProps, TagList } from '@/components/primitives/badge';
 import { type IconName, IconTile } from '@/components/primitives/icon';
 import { ListRow } from '@/components/primitives/list-row';
+import { Column, Row } from '@/components/primitives/stack';
+import { Text } from '@/components/primitives/text';
 import { useDeadlineTarget } from '@/hooks/contracts/use-deadline-target';
 import { useDisclosure } from '@/hooks/use-disclosure';
-import { useReplica } from '@/hooks/use-replica';
+import { useLayout } from '@/hooks/use-layout';
+import { useRecord } from '@/hooks/use-replica';
 import { useToday } from '@/hooks/use-today';
 import type { ClientTab } from '@/navigation/param-lists';
 import { getDeadlineTitle, getDeadlineTone } from '@/utils/deadline-labels';
-import { joinDetails } from '@/utils/format';
 
 import { DeadlineDate } from './deadline-date';
+import { DeadlineTags } from './deadline-tags';
 import { DecisionSheet } from './decision-sheet';
 
 export const DEADLINE_ICONS: Record<Deadline['kind'], IconName> = {
@@ -39,7 +36,8 @@ const PAST_LABELS: Record<Deadline['kind'], string> = {
 
 interface DeadlineRowProps {
   deadline: Deadline;
-  marksFinalYear?: boolean;
+  /** For the Contracts tab: names every kind, marks the final year, and has columns on tablets. */
+  isDetailed?: boolean;
   /** Given inside the client's own record: the row omits the name and selects a tab. */
   onSelectTab?(tab: ClientTab): void;
 }
@@ -47,51 +45,54 @@ interface DeadlineRowProps {
 /** Pressing an option or exit sets its decision; any other deadline opens its record. */
 export function DeadlineRow({
   deadline,
-  marksFinalYear,
+  isDetailed = false,
   onSelectTab,
 }: DeadlineRowProps): ReactElement {
   const today = useToday();
-  const clubs = useReplica((replica) => replica.clubs);
+  const hasColumns = useLayout().isTablet && isDetailed;
+  const club = useRecord('clubs', 'summary' in deadline ? deadline.summary.contract.clubId : null);
   const openRecord = useDeadlineTarget(deadline, onSelectTab);
   const sheet = useDisclosure();
 
   const clientName = getClientName(deadline.client);
-  const summary = 'summary' in deadline ? deadline.summary : undefined;
   const clause = deadline.kind === 'option' || deadline.kind === 'exit' ? deadline : undefined;
   const clubOrCountry =
-    deadline.kind === 'permit'
-      ? getCountryName(deadline.permit.country)
-      : clubs.get(summary?.contract.clubId ?? '')?.name;
+    deadline.kind === 'permit' ? getCountryName(deadline.permit.country) : club?.name;
+  // On Today, the section's heading already says that the contract is ending.
+  const isKindImplied = deadline.kind === 'contract_end' && !isDetailed && !onSelectTab;
+  const [title = '', ...subtitleLines] = [
+    onSelectTab ? '' : clientName,
+    hasColumns || isKindImplied ? '' : getDeadlineTitle(deadline),
+    clubOrCountry,
+  ].filter(Boolean);
 
-  const tags: BadgeProps[] = [];
-  if (marksFinalYear && summary && isInFinalYear(summary.effectiveEndDate, today)) {
-    tags.push({ label: 'Final year', tone: 'info' });
-  }
-  if (summary?.options.some(isMissingExtensionEnd)) {
-    tags.push({ label: 'Needs new end date', tone: 'warning' });
-  }
-  if (deadline.kind === 'contract_end' && deadline.successor) {
-    tags.push({ label: `Next: ${clubs.get(deadline.successor.clubId)?.name}`, tone: 'success' });
-  }
-  if (deadline.kind === 'permit' && deadline.isRenewed) {
-    tags.push({ label: 'Renewed', tone: 'success' });
-  }
+  const tags = <DeadlineTags deadline={deadline} marksFinalYear={isDetailed} />;
+  const date = <DeadlineDate date={deadline.date} pastLabel={PAST_LABELS[deadline.kind]} />;
+  const columns = (
+    <Row style={styles.columns}>
+      <Column fill>
+        <Text>{getDeadlineTitle(deadline)}</Text>
+      </Column>
+      <Column fill>{tags}</Column>
+      <Column style={styles.dateColumn}>{date}</Column>
+    </Row>
+  );
 
   return (
     <>
       <ListRow
-        title={onSelectTab ? getDeadlineTitle(deadline) : clientName}
-        subtitle={joinDetails(!onSelectTab && getDeadlineTitle(deadline), clubOrCountry)}
+        title={title}
+        subtitle={subtitleLines.join('\n')}
         leading={
           <IconTile
             name={DEADLINE_ICONS[deadline.kind]}
             tone={getDeadlineTone(deadline.date, today)}
           />
         }
-        trailing={<DeadlineDate date={deadline.date} pastLabel={PAST_LABELS[deadline.kind]} />}
+        trailing={hasColumns ? columns : date}
         onPress={clause ? sheet.handleOpen : openRecord}
       >
-        <TagList tags={tags} />
+        {!hasColumns && tags}
       </ListRow>
       {clause && sheet.isOpen && (
         <DecisionSheet
@@ -104,3 +105,8 @@ export function DeadlineRow({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 2 },
+  dateColumn: { minWidth: 96 },
+});

@@ -29,7 +29,7 @@ export function TodoRow({
   const client = useRecord('clients', todo.clientId);
   const isOverdue = todo.dueDate !== null && todo.dueDate < today;
   const details = joinDetails(
-    todo.dueDate !== null && todo.dueDate !== today && formatDate(todo.dueDate),
+    todo.dueDate !== null && todo.dueDate > today && formatDate(todo.dueDate),
     client && getClientName(client),
   );
 
@@ -73,7 +73,7 @@ export function TodoRow({
 }
 
 const styles = StyleSheet.create({
-  row: { padding: SPACING.sm },
+  row: { paddingHorizontal: SPACING.sm, paddingVertical: 10 },
   content: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   clientButton: { padding: (MIN_TOUCH_SIZE - 32) / 2 },
 });

@@ -32,6 +32,7 @@ export function TodoSection({ hasDeadlineDue }: TodoSectionProps): ReactElement 
         <Button
           label="Add to-do"
           icon="add"
+          variant="secondary"
           compact
           onPress={() => navigation.navigate('TodoEditor', {})}
         />

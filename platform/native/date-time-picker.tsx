@@ -1,3 +1,4 @@
+import { toCalendarDate, toLocalNoon } from '@openside/domain';
 import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
@@ -7,13 +8,12 @@ import { Platform } from 'react-native';
 
 import type { DateTimePicker, InlinePickerProps, PickerMode } from '../date-time-picker';
 
-/** Dates become local noon, which exists on every day in every time zone. */
 function toLocalDate(mode: PickerMode, value: string): Date {
-  return dayjs(mode === 'date' ? `${value}T12:00` : `2001-01-15T${value}`).toDate();
+  return mode === 'date' ? toLocalNoon(value) : dayjs(`2001-01-15T${value}`).toDate();
 }
 
 function formatLocalDate(mode: PickerMode, date: Date): string {
-  return dayjs(date).format(mode === 'date' ? 'YYYY-MM-DD' : 'HH:mm');
+  return mode === 'date' ? toCalendarDate(date) : dayjs(date).format('HH:mm');
 }
 
 function InlinePicker({ mode, value, colorScheme, onChange }: InlinePickerProps): ReactElement {

@@ -60,7 +60,7 @@ export function ContractsScreen(): ReactElement {
         renderItem={({ item }) => (
           <RowGroup>
             {/* The key stops a recycled row from showing its open sheet for another clause. */}
-            <DeadlineRow key={item.sourceId} deadline={item} marksFinalYear />
+            <DeadlineRow key={item.sourceId} deadline={item} isDetailed />
           </RowGroup>
         )}
         ListEmptyComponent={<EmptyState icon="document-text-outline" {...EMPTY_STATES[segment]} />}

@@ -11,6 +11,11 @@ export function toCalendarDate(instant: Date | number | string): CalendarDate {
   return dayjs(instant).format(CALENDAR_DATE_FORMAT);
 }
 
+/** Returns local noon of `date`. Unlike midnight, daylight saving never skips it. */
+export function toLocalNoon(date: CalendarDate): Date {
+  return dayjs(`${date}T12:00`).toDate();
+}
+
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return dayjs(date).add(dayCount, 'day').format(CALENDAR_DATE_FORMAT);
 }

@@ -1,1 +1,2 @@
+export * from './document-rules';
 export * from './schemas';

@@ -15,3 +15,11 @@ export const documentSchema = documentInputSchema.extend({
   uploadedAt: timestampSchema,
 });
 export type ClientDocument = z.output<typeof documentSchema>;
+
+/** `url` serves the bytes, and `viewerUrl` a page that draws them. */
+export const documentLinkSchema = z.object({
+  url: z.url(),
+  viewerUrl: z.url(),
+  expiresAt: timestampSchema,
+});
+export type DocumentLink = z.output<typeof documentLinkSchema>;

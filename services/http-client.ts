@@ -25,6 +25,12 @@ function hasContentType(response: AxiosResponse, contentType: string): boolean {
   return String(response.headers['content-type']).startsWith(contentType);
 }
 
+/** Tests for a 2xx response of a captive portal. A 200 of the API is a JSON object or binary. */
+function isInterceptedResponse(response: AxiosResponse): boolean {
+  const hasTextBody = response.status === 200 && typeof response.data !== 'object';
+  return hasTextBody || hasContentType(response, 'text/html');
+}
+
 function toApiError({ code, response }: AxiosError<Problem>): ApiError {
   if (code === 'ERR_CANCELED') return { code: 'CANCELLED' };
   if (code === 'ETIMEDOUT') return { code: 'TIMEOUT' };
@@ -59,7 +65,7 @@ export function createHttpClient(
       const response = await axios.request<Data>(
         config.method === 'POST' ? { data: {}, ...config } : config,
       );
-      if (hasContentType(response, 'text/html')) return createFailure('UNREACHABLE');
+      if (isInterceptedResponse(response)) return createFailure('UNREACHABLE');
       return { ok: true, data: response.data, status: response.status };
     } catch (error) {
       if (!isAxiosError<Problem>(error)) throw error;

@@ -1,16 +1,19 @@
 import { type Note, noteSchema, type Todo, todoSchema } from '@openside/domain';
+import { z } from 'zod';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { Mutation, QueuedRecord, RejectionReason } from '@/stores/queue-store';
+import type { Mutation, RejectionReason } from '@/stores/queue-store';
 
 import { type ApiErrorCode, isTransientError } from '../api-result';
 import type { HttpClient } from '../http-client';
 
+/** `storedRecord` is the server's version, when the response had one. */
 export type MutationOutcome =
-  /** `storedRecord` is null after a deletion. */
-  | { kind: 'accepted'; storedRecord: Note | Todo | null }
-  | { kind: 'rejected'; reason: RejectionReason }
-  | { kind: 'deferred' };
+  | { kind: 'saved'; storedRecord: Note | Todo }
+  /** An earlier attempt created the record, and another device has changed it since. */
+  | { kind: 'superseded'; storedRecord: Note | Todo }
+  | { kind: 'deleted' }
+  | { kind: 'rejected'; reason: RejectionReason; storedRecord?: Note | Todo };
 
 const METHODS = { create: 'POST', update: 'PUT', delete: 'DELETE' } as const;
 
@@ -21,20 +24,18 @@ const REJECTION_REASONS: Partial<Record<ApiErrorCode, RejectionReason>> = {
   STALE_RECORD: 'conflict',
 };
 
-/** Returns the server's record when it has the queued values: an earlier response was lost. */
-function matchCurrentRecord(
-  { collection, record }: QueuedRecord,
-  currentRecord: unknown,
-): Note | Todo | null {
-  if (collection === 'notes') {
-    const note = noteSchema.parse(currentRecord);
-    return note.body === record.body ? note : null;
-  }
-  const todo = todoSchema.parse(currentRecord);
-  return shallow(todo, { ...record, updatedAt: todo.updatedAt }) ? todo : null;
+const storedRecordSchema = z.union([noteSchema, todoSchema]);
+
+function hasQueuedValues(storedRecord: Note | Todo, { record }: Mutation): boolean {
+  if ('body' in storedRecord && 'body' in record) return storedRecord.body === record.body;
+  return shallow(storedRecord, { ...record, updatedAt: storedRecord.updatedAt });
 }
 
-export async function sendMutation(http: HttpClient, mutation: Mutation): Promise<MutationOutcome> {
+/** Resolves to null when `mutation` must be sent again later. */
+export async function sendMutation(
+  http: HttpClient,
+  mutation: Mutation,
+): Promise<MutationOutcome | null> {
   const { collection, operation, record } = mutation;
   const result = await http.sendRequest<Note | Todo>({
     method: METHODS[operation],
@@ -42,12 +43,18 @@ export async function sendMutation(http: HttpClient, mutation: Mutation): Promis
     data: operation === 'delete' ? undefined : record,
   });
   if (result.ok) {
-    return { kind: 'accepted', storedRecord: operation === 'delete' ? null : result.data };
+    if (operation === 'delete') return { kind: 'deleted' };
+    const isRepeatedCreate = operation === 'create' && result.status === 200;
+    const isSuperseded = isRepeatedCreate && !hasQueuedValues(result.data, mutation);
+    return { kind: isSuperseded ? 'superseded' : 'saved', storedRecord: result.data };
   }
 
   const { code, currentRecord } = result.error;
-  if (code === 'SESSION_CHANGED' || isTransientError(result.error)) return { kind: 'deferred' };
-  const storedRecord = code === 'STALE_RECORD' ? matchCurrentRecord(mutation, currentRecord) : null;
-  if (storedRecord) return { kind: 'accepted', storedRecord };
-  return { kind: 'rejected', reason: REJECTION_REASONS[code] ?? 'invalid' };
+  if (code === 'SESSION_CHANGED' || isTransientError(result.error)) return null;
+  const storedRecord = storedRecordSchema.safeParse(currentRecord).data;
+  // A conflict with equal values means that the response to an earlier attempt was lost.
+  if (storedRecord && hasQueuedValues(storedRecord, mutation)) {
+    return { kind: 'saved', storedRecord };
+  }
+  return { kind: 'rejected', reason: REJECTION_REASONS[code] ?? 'invalid', storedRecord };
 }

@@ -1,6 +1,6 @@
 import type { VersionedRecord } from '@openside/domain';
 
-import type { Mutation, QueuedEdit, QueueState } from '@/stores/queue-store';
+import type { Mutation, QueuedEdit, QueueState, RejectionReason } from '@/stores/queue-store';
 import { createSerialExecutor } from '@/utils/serial-executor';
 
 import { type ApiResult, createFailure } from '../api-result';
@@ -12,6 +12,11 @@ import { createQueueUpdater } from './queue-storage';
 
 /** The `updatedAt` of a record that the server has not stored yet. */
 export const UNSAVED_VERSION = '1970-01-01T00:00:00.000Z';
+
+const REJECTION_MESSAGES: Partial<Record<RejectionReason, string>> = {
+  conflict: CONFLICT_MESSAGE,
+  deleted: 'Deleted by someone else – your text is under “Not synced”',
+};
 
 export interface QueueService {
   /** Publishes the signed-in agent's stored queue. Nothing is sent until `replayQueue`. */
@@ -54,39 +59,45 @@ export function createQueueService(context: ServiceContext, replica: ReplicaServ
     return session ? updateQueue(session.agent.id, getNextQueue) : createFailure('SESSION_CHANGED');
   }
 
-  async function applyAcceptedMutation(
+  async function applyOutcome(
     { collection, record }: Mutation,
-    storedRecord: VersionedRecord | null,
+    outcome: MutationOutcome,
   ): Promise<void> {
-    if (!storedRecord) {
-      return replica.applyWriteResponse({ deletedIds: { [collection]: [record.id] } });
+    if (outcome.kind === 'saved') {
+      successorVersions.set(getVersionKey(record), outcome.storedRecord.updatedAt);
     }
-    successorVersions.set(getVersionKey(record), storedRecord.updatedAt);
-    return replica.applyWriteResponse({ records: { [collection]: [storedRecord] } });
+    if (outcome.kind === 'deleted') {
+      await replica.applyWriteResponse({ deletedIds: { [collection]: [record.id] } });
+    } else if (outcome.storedRecord) {
+      await replica.applyWriteResponse({ records: { [collection]: [outcome.storedRecord] } });
+    }
   }
 
-  /** Resolves to whether `mutation` left the pending list. */
-  async function settleMutation(mutation: Mutation, outcome: MutationOutcome): Promise<boolean> {
-    if (outcome.kind === 'deferred') return false;
-    if (outcome.kind === 'accepted') await applyAcceptedMutation(mutation, outcome.storedRecord);
-    else if (outcome.reason === 'conflict') {
-      feedback.showToast({ tone: 'error', message: CONFLICT_MESSAGE });
-    }
+  /** Resolves to whether `mutation` left the pending list of `agentId`. */
+  async function settleMutation(agentId: string, mutation: Mutation): Promise<boolean> {
+    const outcome = await sendMutation(http, mutation);
+    if (!outcome) return false;
+    await applyOutcome(mutation, outcome);
 
-    const rejections = outcome.kind === 'rejected' ? [{ ...mutation, reason: outcome.reason }] : [];
-    const result = await updateOwnQueue(({ pendingMutations, rejectedMutations }) => ({
+    const reason = outcome.kind === 'rejected' ? outcome.reason : undefined;
+    const result = await updateQueue(agentId, ({ pendingMutations, rejectedMutations }) => ({
       pendingMutations: omitMutation(pendingMutations, mutation.mutationId).map(rebaseMutation),
-      rejectedMutations: [...rejectedMutations, ...rejections],
+      rejectedMutations: reason
+        ? [...rejectedMutations, { ...mutation, reason }]
+        : rejectedMutations,
     }));
+    const message = reason && REJECTION_MESSAGES[reason];
+    if (result.ok && message) feedback.showToast({ tone: 'error', message });
     return result.ok;
   }
 
   async function sendPendingMutations(): Promise<void> {
     waitingReplay = null;
     for (;;) {
+      const { session } = stores.session.getState();
       const [mutation] = stores.queue.getState().pendingMutations;
-      if (!mutation) return;
-      const isSettled = await settleMutation(mutation, await sendMutation(http, mutation));
+      if (!session || !mutation) return;
+      const isSettled = await settleMutation(session.agent.id, mutation);
       if (!isSettled) return;
     }
   }

@@ -7,6 +7,8 @@ import type { ServiceContext } from '../service-context';
 
 /** In UTF-16 code units; keeps the value under the 2 MB that Android can read back. */
 const MAX_QUEUE_LENGTH = 600_000;
+const UNREADABLE_QUEUE_MESSAGE =
+  'The unsent edits on this device could not be read. Check your latest notes and to-dos.';
 
 export type QueueUpdater = (
   agentId: string,
@@ -21,18 +23,27 @@ function countMutations({ pendingMutations, rejectedMutations }: QueueState): nu
  * Returns the only function that changes an agent's queue. It reads the stored queue, stores the
  * next one, and only then publishes it, so the UI never confirms an edit that is not on disk.
  */
-export function createQueueUpdater({ adapters, stores }: ServiceContext): QueueUpdater {
+export function createQueueUpdater({ adapters, stores, feedback }: ServiceContext): QueueUpdater {
   const runSerially = createSerialExecutor();
+
+  async function readQueue(key: string): Promise<QueueState> {
+    const json = await adapters.keyValueStorage.getItem(key);
+    try {
+      return json ? JSON.parse(json) : stores.queue.getInitialState();
+    } catch {
+      // The key outlives the session, so invalid JSON would block every later edit.
+      await adapters.keyValueStorage.removeItem(key);
+      feedback.showToast({ tone: 'error', message: UNREADABLE_QUEUE_MESSAGE });
+      return stores.queue.getInitialState();
+    }
+  }
 
   return (agentId, getNextQueue) =>
     runSerially(async () => {
       const key = getAgentKey('offline-queue', agentId);
       let nextQueue: QueueState;
       try {
-        const storedJson = await adapters.keyValueStorage.getItem(key);
-        const queue: QueueState = storedJson
-          ? JSON.parse(storedJson)
-          : stores.queue.getInitialState();
+        const queue = await readQueue(key);
         nextQueue = getNextQueue(queue);
         const nextJson = JSON.stringify(nextQueue);
         if (

@@ -88,6 +88,8 @@ export function createSessionService({
 
   async function beginSession(session: Session): Promise<void> {
     if (stores.session.getState().session) await endSession('requested');
+    // The erase at the previous sign-out may have failed.
+    await replica.eraseReplica();
     await reportStorageWrite(stores, storeSession(adapters, session));
     stores.session.setState({ isLoading: false, session, isRestored: false, signOutReason: null });
     await queue.loadQueue();

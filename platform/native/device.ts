@@ -29,11 +29,12 @@ export function createConnectivity(): Connectivity {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     subscribe(listener) {
-      let previousType: string | undefined;
+      let previousNetwork: string | undefined;
       // NetInfo also emits on subscription and for signal-strength changes.
-      return NetInfo.addEventListener(({ type }) => {
-        if (previousType !== undefined && type !== previousType) listener();
-        previousType = type;
+      return NetInfo.addEventListener(({ type, isConnected }) => {
+        const network = isConnected ? type : 'none';
+        if (previousNetwork !== undefined && network !== previousNetwork) listener();
+        previousNetwork = network;
       });
     },
   };

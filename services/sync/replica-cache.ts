@@ -43,15 +43,25 @@ export function createReplicaCache(storage: KeyValueStorage): ReplicaCache {
     return { records, jsonLength: json.length, isDirty: false };
   }
 
-  async function readCollection(collection: CollectionName): Promise<CollectionChange> {
-    const chunks = await Promise.all(
+  function readChunks(collection: CollectionName): Promise<Chunk[]> {
+    return Promise.all(
       Array.from({ length: chunkCounts[collection] ?? 0 }, (_, index) =>
         readChunk(getCacheChunkKey(collection, index)),
       ),
     );
-    collections.set(collection, createChunkedCollection(chunks));
-    const records = ([] as VersionedRecord[]).concat(...chunks.map((chunk) => chunk.records));
-    return { collection, records, deletedIds: [] };
+  }
+
+  async function readCollections(names: readonly CollectionName[]): Promise<CollectionChange[]> {
+    // Nothing is kept until every read has succeeded: after a rejection, the other reads can
+    // finish later than the `eraseCache` that follows.
+    const results = await Promise.all(
+      names.map(async (collection) => ({ collection, chunks: await readChunks(collection) })),
+    );
+    return results.map(({ collection, chunks }) => {
+      collections.set(collection, createChunkedCollection(chunks));
+      const records = ([] as VersionedRecord[]).concat(...chunks.map((chunk) => chunk.records));
+      return { collection, records, deletedIds: [] };
+    });
   }
 
   async function writeChanges(changes: CollectionChange[], cursor: string): Promise<void> {
@@ -84,7 +94,7 @@ export function createReplicaCache(storage: KeyValueStorage): ReplicaCache {
 
   return {
     readCursor: () => runSerially(readCursor),
-    readCollections: (names) => runSerially(() => Promise.all(names.map(readCollection))),
+    readCollections: (names) => runSerially(() => readCollections(names)),
     writeChanges: (changes, cursor) => runSerially(() => writeChanges(changes, cursor)),
     eraseCache: () => runSerially(eraseCache),
   };

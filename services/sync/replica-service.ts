@@ -85,7 +85,9 @@ export function createReplicaService({ adapters, stores }: ServiceContext): Repl
     async applySyncChanges(changeSet, nextCursor) {
       cursor = nextCursor;
       const isEmpty = Object.keys({ ...changeSet.records, ...changeSet.deletedIds }).length === 0;
-      if (!isEmpty) await storeChanges(publishChanges(changeSet));
+      // After a failed write, each sync tries again, in case the user has freed space.
+      if (isEmpty && !stores.connection.getState().hasStorageFailed) return;
+      await storeChanges(publishChanges(changeSet));
     },
 
     async replaceReplica(changeSet, nextCursor) {

@@ -5,7 +5,7 @@ import {
   type SyncPage,
 } from '@openside/domain';
 
-import type { ApiResult } from '../api-result';
+import { type ApiResult, createFailure } from '../api-result';
 import type { HttpClient } from '../http-client';
 
 export interface SyncBatch extends ChangeSet {
@@ -20,6 +20,8 @@ interface SyncRequest {
   signal: AbortSignal;
 }
 
+type BatchFetcher = (request: SyncRequest) => Promise<ApiResult<SyncBatch>>;
+
 type ArraysByCollection = Partial<Record<CollectionName, unknown[]>>;
 
 function appendArrays(target: ArraysByCollection, source: ArraysByCollection): void {
@@ -29,22 +31,36 @@ function appendArrays(target: ArraysByCollection, source: ArraysByCollection): v
   }
 }
 
-/** Fetches every page after `cursor`. One page alone can refer to records in a later page. */
-export async function fetchSyncBatch(
-  http: HttpClient,
-  { cursor, timeoutSeconds, signal }: SyncRequest,
-): Promise<ApiResult<SyncBatch>> {
-  let batch = { records: {}, deletedIds: {}, isComplete: cursor === null };
-  let params = { cursor, timeoutSeconds };
+/**
+ * Returns a function that fetches every page after `cursor`; one page alone can refer to records
+ * in a later page. After a failure, the next call continues with the page that failed, so a large
+ * sync also completes on an unstable connection. Each session needs its own fetcher.
+ */
+export function createBatchFetcher(http: HttpClient): BatchFetcher {
+  let partialBatch: SyncBatch | null = null;
 
-  for (;;) {
-    const result = await http.sendRequest<SyncPage>({ url: '/sync', params, signal });
-    if (!result.ok) return result;
-    const page = result.data;
-    if (page.resetRequired) batch = { records: {}, deletedIds: {}, isComplete: true };
-    appendArrays(batch.records, page.records);
-    appendArrays(batch.deletedIds, page.deletedIds);
-    if (!page.hasMore) return { ok: true, data: { ...batch, cursor: page.cursor } };
-    params = { cursor: page.cursor, timeoutSeconds: 0 };
-  }
+  return async ({ cursor, timeoutSeconds, signal }) => {
+    for (;;) {
+      const params = partialBatch ? { cursor: partialBatch.cursor } : { cursor, timeoutSeconds };
+      const result = await http.sendRequest<SyncPage>({ url: '/sync', params, signal });
+      // `partialBatch` now belongs to the call that replaced this one.
+      if (signal.aborted) return createFailure('CANCELLED');
+      if (!result.ok) return result;
+
+      const page = result.data;
+      const batch: SyncBatch =
+        partialBatch && !page.resetRequired
+          ? { ...partialBatch, cursor: page.cursor }
+          : {
+              records: {},
+              deletedIds: {},
+              cursor: page.cursor,
+              isComplete: cursor === null || page.resetRequired,
+            };
+      appendArrays(batch.records, page.records);
+      appendArrays(batch.deletedIds, page.deletedIds);
+      partialBatch = page.hasMore ? batch : null;
+      if (!page.hasMore) return { ok: true, data: batch };
+    }
+  };
 }

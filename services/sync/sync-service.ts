@@ -6,7 +6,7 @@ import type { Unsubscribe } from '@/platform/device';
 import type { ServiceContext } from '../service-context';
 import { reportStorageWrite } from '../storage-writes';
 import type { ReplicaService } from './replica-service';
-import { fetchSyncBatch, type SyncBatch } from './sync-pages';
+import { createBatchFetcher, type SyncBatch } from './sync-pages';
 
 const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 15_000;
@@ -25,12 +25,13 @@ export function createSyncService(
   onSynced: (batch: SyncBatch) => void,
 ): SyncService {
   let subscriptions: Unsubscribe[] = [];
+  let fetchBatch = createBatchFetcher(http);
   let controller = new AbortController();
   let latestAttempt = Promise.resolve();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
 
-  /** Runs when polling is interrupted, so that a sync with no change writes nothing. */
+  /** Does not run for each poll, so that a sync with no change writes nothing. */
   function storeLastSyncTime(): void {
     const { lastSyncTime } = stores.connection.getState();
     if (lastSyncTime === null) return;
@@ -46,11 +47,7 @@ export function createSyncService(
   }
 
   async function pullChanges(timeoutSeconds: number, signal: AbortSignal): Promise<boolean> {
-    const result = await fetchSyncBatch(http, {
-      cursor: replica.getCursor(),
-      timeoutSeconds,
-      signal,
-    });
+    const result = await fetchBatch({ cursor: replica.getCursor(), timeoutSeconds, signal });
     if (signal.aborted) return false;
     if (!result.ok) {
       if (!stores.connection.getState().hasSyncFailed) storeLastSyncTime();
@@ -66,8 +63,12 @@ export function createSyncService(
       hasSyncFailed: false,
       lastSyncTime: adapters.clock.getTime(),
     });
-    if (batch.isComplete) await replica.replaceReplica(batch, batch.cursor);
-    else await replica.applySyncChanges(batch, batch.cursor);
+    if (batch.isComplete) {
+      await replica.replaceReplica(batch, batch.cursor);
+      storeLastSyncTime();
+    } else {
+      await replica.applySyncChanges(batch, batch.cursor);
+    }
     onSynced(batch);
     return true;
   }
@@ -101,6 +102,8 @@ export function createSyncService(
     cancelAttempt();
     for (const unsubscribe of subscriptions) unsubscribe();
     subscriptions = [];
+    // Discards the pages of an unfinished batch, which can hold this agent's to-dos.
+    fetchBatch = createBatchFetcher(http);
   }
 
   function startSync(): Promise<void> {
@@ -109,10 +112,8 @@ export function createSyncService(
       adapters.connectivity.subscribe(() => void refreshReplica()),
       adapters.appState.subscribe((state) => {
         if (state === 'active') void refreshReplica();
-        if (state === 'background') {
-          cancelAttempt();
-          storeLastSyncTime();
-        }
+        else storeLastSyncTime();
+        if (state === 'background') cancelAttempt();
       }),
     ];
     return refreshReplica();

@@ -6,7 +6,7 @@ import type {
 } from '@openside/domain';
 import type { AxiosRequestConfig } from 'axios';
 
-import type { ApiResult } from './api-result';
+import { type ApiFailure, type ApiResult, createFailure } from './api-result';
 import type { ServiceContext } from './service-context';
 import type { ReplicaService } from './sync/replica-service';
 import type { SyncService } from './sync/sync-service';
@@ -75,18 +75,22 @@ export function createRecordService(
     });
   }
 
+  async function handleFailure(failure: ApiFailure): Promise<ApiFailure> {
+    const { code, status = 0 } = failure.error;
+    if (OUTDATED_REPLICA_STATUSES.includes(status)) await sync.refreshReplica();
+    // Callers report STALE_RECORD as "reloaded", which is untrue when the sync failed.
+    const isStillStale = code === 'STALE_RECORD' && stores.connection.getState().hasSyncFailed;
+    return isStillStale ? createFailure('UNREACHABLE') : failure;
+  }
+
   async function sendRecordRequest<Name extends OnlineCollection>(
     collection: Name,
     config: AxiosRequestConfig,
   ): RecordResult<Name> {
     const result = await http.sendRequest<RecordTypes[Name]>(config);
-    if (!result.ok) {
-      if (OUTDATED_REPLICA_STATUSES.includes(result.error.status ?? 0)) await sync.refreshReplica();
-    } else if (hasClauses(result.data)) {
-      applyContract(result.data);
-    } else {
-      void replica.applyWriteResponse({ records: { [collection]: [result.data] } });
-    }
+    if (!result.ok) return handleFailure(result);
+    if (hasClauses(result.data)) applyContract(result.data);
+    else void replica.applyWriteResponse({ records: { [collection]: [result.data] } });
     return result;
   }
 

@@ -40,6 +40,8 @@ export type EditorOf<Schema extends z.ZodType<unknown, FieldValues>> = Editor<
 interface EditorOptions<Values extends FieldValues, Output, Saved> {
   schema: z.ZodType<Output, Values>;
   initialValues: NoInfer<Values>;
+  /** True while typed values are held outside the form. Leaving then asks first too. */
+  hasDetachedChanges?: boolean;
   saveValues(values: NoInfer<Output>): Promise<ApiResult<Saved>>;
   /** Runs after the editor has closed. */
   onSaved?(saved: Saved): unknown;
@@ -51,6 +53,7 @@ interface EditorOptions<Values extends FieldValues, Output, Saved> {
 export function useEditor<Values extends FieldValues, Output, Saved>({
   schema,
   initialValues,
+  hasDetachedChanges = false,
   saveValues,
   onSaved,
   onConflict,
@@ -63,8 +66,9 @@ export function useEditor<Values extends FieldValues, Output, Saved>({
     defaultValues: initialValues as DefaultValues<Values>,
   });
   const { dirtyFields, errors } = form.formState;
+  const hasUnsavedChanges = hasDetachedChanges || Object.keys(dirtyFields).length > 0;
 
-  usePreventRemove(Object.keys(dirtyFields).length > 0, async ({ data: { action } }) => {
+  usePreventRemove(hasUnsavedChanges, async ({ data: { action } }) => {
     const mayLeave =
       isClosing.current ||
       (await feedback.requestConfirmation({

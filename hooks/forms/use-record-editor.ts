@@ -4,13 +4,15 @@ import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 
 import type { ApiResult } from '@/services/api-result';
+import { CONFLICT_MESSAGE } from '@/services/error-messages';
 import type { OnlineCollection } from '@/services/record-service';
 
 import { useRecord } from '../use-replica';
 import { useServices } from '../use-services';
+import { applyFormEdit, type FormEdit, getChangedFieldNames, hasEqualContent } from './form-values';
 import { type Editor, useEditor } from './use-editor';
 
-export { CONFLICT_MESSAGE } from '@/services/error-messages';
+export { CONFLICT_MESSAGE };
 
 interface RecordEditorOptions<Name extends OnlineCollection, Values, Output> {
   collection: Name;
@@ -27,14 +29,6 @@ interface RecordEditorOptions<Name extends OnlineCollection, Values, Output> {
   deletionWarning?: string;
   /** Runs after the editor has closed and confirmed the save in a toast. */
   onSaved?(record: RecordTypes[Name]): unknown;
-}
-
-function getChangedValues(values: FieldValues, initialValues: FieldValues = {}): FieldValues {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialValues[name]),
-    ),
-  );
 }
 
 /**
@@ -56,41 +50,56 @@ export function useRecordEditor<
   const isNew = options.recordId === undefined;
   const isStored = useRecord(collection, id) !== undefined;
 
-  function readSnapshot(): { values: Values; updatedAt: string | undefined } {
+  function readSnapshot(): { values: Values; record: RecordTypes[Name] | undefined } {
     const { replica } = stores.records.getState();
     const record = replica[collection].get(id);
-    return { values: options.getValues(record, replica), updatedAt: record?.updatedAt };
+    return { values: options.getValues(record, replica), record };
   }
 
   const [initialSnapshot] = useState(readSnapshot);
-  const baseVersion = useRef(initialSnapshot.updatedAt);
+  const baseVersion = useRef(initialSnapshot.record?.updatedAt);
   const postedPayloads = useRef(new Set<string>());
-  const [discardedValues, setDiscardedValues] = useState<FieldValues | null>(null);
+  // The edits that conflicts removed from the form, oldest first.
+  const [detachedEdits, setDetachedEdits] = useState<FormEdit[]>([]);
+
+  async function updateRecord(
+    values: Output,
+    updatedAt: string,
+  ): Promise<ApiResult<RecordTypes[Name]>> {
+    const result = await records.updateRecord(collection, { ...values, id, updatedAt });
+    if (result.ok || result.error.code !== 'STALE_RECORD') return result;
+    // A conflict with equal values means that the response to an earlier attempt was lost.
+    const { record, values: storedValues } = readSnapshot();
+    const isSaved = record && hasEqualContent(options.schema.safeParse(storedValues).data, values);
+    return isSaved ? { ok: true, data: record } : result;
+  }
 
   async function saveValues(values: Output): Promise<ApiResult<RecordTypes[Name]>> {
-    if (baseVersion.current) {
-      return records.updateRecord(collection, { ...values, id, updatedAt: baseVersion.current });
-    }
+    if (baseVersion.current) return updateRecord(values, baseVersion.current);
 
     postedPayloads.current.add(JSON.stringify(values));
     const result = await records.createRecord(collection, { ...values, id });
     // 200 means that an earlier attempt was stored, possibly with other values than these.
     const mayBeOutdated = result.ok && result.status === 200 && postedPayloads.current.size > 1;
-    return mayBeOutdated
-      ? records.updateRecord(collection, { ...values, id, updatedAt: result.data.updatedAt })
-      : result;
+    return mayBeOutdated ? updateRecord(values, result.data.updatedAt) : result;
   }
 
   function reloadForm(form: Editor<Values, Output>['form']): void {
-    setDiscardedValues(getChangedValues(form.getValues(), form.formState.defaultValues));
-    const { values, updatedAt } = readSnapshot();
-    baseVersion.current = updatedAt;
+    const edit = {
+      initialValues: form.formState.defaultValues ?? {},
+      editedValues: form.getValues(),
+    };
+    if (getChangedFieldNames(edit).length > 0) setDetachedEdits((edits) => [...edits, edit]);
+    else feedback.showToast({ tone: 'info', message: CONFLICT_MESSAGE });
+    const { values, record } = readSnapshot();
+    baseVersion.current = record?.updatedAt;
     form.reset(values);
   }
 
   const editor = useEditor({
     schema: options.schema,
     initialValues: initialSnapshot.values,
+    hasDetachedChanges: detachedEdits.length > 0,
     saveValues,
     onConflict: reloadForm,
     onSaved(record) {
@@ -100,11 +109,9 @@ export function useRecordEditor<
   });
 
   function restoreChanges(): void {
-    editor.form.reset(
-      { ...editor.form.getValues(), ...discardedValues },
-      { keepDefaultValues: true },
-    );
-    setDiscardedValues(null);
+    const values = detachedEdits.reduce<Values>(applyFormEdit, editor.form.getValues());
+    editor.form.reset(values, { keepDefaultValues: true });
+    setDetachedEdits([]);
   }
 
   function deleteRecord(): Promise<void> {
@@ -121,6 +128,6 @@ export function useRecordEditor<
     recordId: id,
     isDeleted: !isNew && !isStored,
     handleDelete: !isNew && deletionWarning ? deleteRecord : undefined,
-    handleRestoreChanges: discardedValues ? restoreChanges : undefined,
+    handleRestoreChanges: detachedEdits.length > 0 ? restoreChanges : undefined,
   };
 }

@@ -31,6 +31,7 @@ export async function startChangeListener(
   async function openConnection(): Promise<void> {
     client = database.createDedicatedClient();
     client.on('notification', () => emitter.emit('change'));
+    client.once('error', (error) => logger.warn({ err: error }, 'LISTEN connection lost'));
     client.on('end', scheduleReconnect);
     try {
       await client.connect();

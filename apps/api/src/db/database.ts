@@ -8,6 +8,10 @@ const WRITE_LOCK_ID = 1;
 const READ_POOL_SIZE = 10;
 const WRITE_POOL_SIZE = 3;
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** The operating system's default, usually two hours, would hide a half-open LISTEN connection. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
+/** Releases the write lock of an instance that froze or lost its network during a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 // node-postgres takes its default role from USER, which service managers leave unset.
 pg.defaults.user ??= userInfo().username;
@@ -44,6 +48,8 @@ export function openDatabase(connectionString: string): Database {
     connectionString,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   };
   const readPool = createPool({ ...config, max: READ_POOL_SIZE });
   // A separate pool, so that writers waiting for the lock cannot exhaust the read pool.

@@ -4,7 +4,7 @@ import { type Problem, PROBLEM_STATUSES, type ProblemCode } from '@openside/doma
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 
-import { translateDatabaseError } from '../db/errors';
+import { isConnectionFailure, translateDatabaseError } from '../db/errors';
 import { createValidationError, ProblemError } from '../lib/problem-error';
 
 const MAX_FIELD_ERROR_COUNT = 100;
@@ -42,7 +42,8 @@ export function sendProblem(
   let problemError = toProblemError(error);
   if (!problemError) {
     request.log.error({ err: error }, 'Request failed');
-    problemError = new ProblemError('INTERNAL_ERROR', 'See the server log for this requestId');
+    const code = isConnectionFailure(error) ? 'SERVICE_UNAVAILABLE' : 'INTERNAL_ERROR';
+    problemError = new ProblemError(code, 'See the server log for this requestId');
   }
   const status = PROBLEM_STATUSES[problemError.code];
   const problem: Problem = {

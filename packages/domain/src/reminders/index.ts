@@ -1,1 +1,3 @@
-export {};
+export * from './reminder-log';
+export * from './reminder-plan';
+export * from './schemas';

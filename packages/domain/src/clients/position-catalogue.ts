@@ -35,7 +35,7 @@ const RUGBY_POSITIONS: Omit<Position, 'sport'>[] = [
   {
     code: 'BACK_ROW',
     label: 'Back row',
-    aliases: ['loose forward', '3ème ligne', '3e ligne', 'troisième ligne'],
+    aliases: ['loose forward', 'back rower', '3ème ligne', '3e ligne', 'troisième ligne'],
     memberCodes: ['FLANKER', 'NUMBER_8'],
   },
   {
@@ -44,6 +44,8 @@ const RUGBY_POSITIONS: Omit<Position, 'sport'>[] = [
     aliases: [
       'openside flanker',
       'blindside flanker',
+      'openside',
+      'blindside',
       '3ème ligne aile',
       '3e ligne aile',
       'troisième ligne aile',
@@ -66,19 +68,38 @@ const RUGBY_POSITIONS: Omit<Position, 'sport'>[] = [
   {
     code: 'FLY_HALF',
     label: 'Fly-half',
-    aliases: ['out-half', 'stand-off', 'demi d’ouverture', 'ouverture', 'ouvreur'],
+    aliases: [
+      'out-half',
+      'stand-off',
+      'outside half',
+      'first five-eighth',
+      'demi d’ouverture',
+      'ouverture',
+      'ouvreur',
+    ],
   },
   {
     code: 'CENTRE',
     label: 'Centre',
-    aliases: ['center', 'inside centre', 'outside centre', 'trois-quarts centre'],
+    aliases: [
+      'center',
+      'inside centre',
+      'outside centre',
+      'trois-quarts centre',
+      'premier centre',
+      'second centre',
+    ],
   },
   { code: 'WING', label: 'Wing', aliases: ['winger', 'ailier', 'trois-quarts aile'] },
   { code: 'FULL_BACK', label: 'Full-back', aliases: ['arrière'] },
 ];
 
 const FOOTBALL_POSITIONS: Omit<Position, 'sport'>[] = [
-  { code: 'GK', label: 'Goalkeeper', aliases: ['keeper', 'gardien', 'gardien de but'] },
+  {
+    code: 'GK',
+    label: 'Goalkeeper',
+    aliases: ['keeper', 'gardien', 'gardien de but', 'goalie', 'gardienne'],
+  },
   {
     code: 'DF',
     label: 'Defender',
@@ -88,10 +109,25 @@ const FOOTBALL_POSITIONS: Omit<Position, 'sport'>[] = [
   {
     code: 'CB',
     label: 'Centre-back',
-    aliases: ['center back', 'central defender', 'défenseur central', 'arrière central'],
+    aliases: [
+      'center back',
+      'central defender',
+      'défenseur central',
+      'arrière central',
+      'centre-half',
+      'DC',
+    ],
   },
-  { code: 'LB', label: 'Left-back', aliases: ['arrière gauche', 'latéral gauche'] },
-  { code: 'RB', label: 'Right-back', aliases: ['arrière droit', 'latéral droit'] },
+  {
+    code: 'LB',
+    label: 'Left-back',
+    aliases: ['arrière gauche', 'latéral gauche', 'défenseur gauche', 'DG'],
+  },
+  {
+    code: 'RB',
+    label: 'Right-back',
+    aliases: ['arrière droit', 'latéral droit', 'défenseur droit', 'DD'],
+  },
   { code: 'LWB', label: 'Left wing-back', aliases: ['piston gauche'] },
   { code: 'RWB', label: 'Right wing-back', aliases: ['piston droit'] },
   {
@@ -103,28 +139,36 @@ const FOOTBALL_POSITIONS: Omit<Position, 'sport'>[] = [
   {
     code: 'CDM',
     label: 'Defensive midfielder',
-    aliases: ['DM', 'defensive midfield', 'milieu défensif'],
+    aliases: ['DM', 'defensive midfield', 'milieu défensif', 'MDC'],
   },
   {
     code: 'CM',
     label: 'Central midfielder',
-    aliases: ['central midfield', 'milieu central', 'milieu relayeur'],
+    aliases: ['central midfield', 'milieu central', 'milieu relayeur', 'centre midfield', 'MC'],
   },
   {
     code: 'CAM',
     label: 'Attacking midfielder',
-    aliases: ['AM', 'attacking midfield', 'milieu offensif', 'meneur de jeu'],
+    aliases: ['AM', 'attacking midfield', 'milieu offensif', 'meneur de jeu', 'MOC'],
   },
   { code: 'LM', label: 'Left midfielder', aliases: ['left midfield', 'milieu gauche'] },
   { code: 'RM', label: 'Right midfielder', aliases: ['right midfield', 'milieu droit'] },
   { code: 'FW', label: 'Forward', aliases: ['attaquant'], memberCodes: ['LW', 'RW', 'ST'] },
-  { code: 'LW', label: 'Left winger', aliases: ['left wing', 'ailier gauche', 'winger', 'ailier'] },
+  {
+    code: 'LW',
+    label: 'Left winger',
+    aliases: ['left wing', 'ailier gauche', 'AG', 'winger', 'ailier'],
+  },
   {
     code: 'RW',
     label: 'Right winger',
-    aliases: ['right wing', 'ailier droit', 'winger', 'ailier'],
+    aliases: ['right wing', 'ailier droit', 'AD', 'winger', 'ailier'],
   },
-  { code: 'ST', label: 'Striker', aliases: ['CF', 'centre-forward', 'avant-centre', 'buteur'] },
+  {
+    code: 'ST',
+    label: 'Striker',
+    aliases: ['CF', 'centre-forward', 'avant-centre', 'buteur', 'center forward', 'BU'],
+  },
 ];
 
 export const POSITIONS: readonly Position[] = [

@@ -1,1 +1,3 @@
-export {};
+export * from './column-mapping';
+export * from './schemas';
+export * from './workbook';

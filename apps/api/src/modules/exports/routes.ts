@@ -1,3 +1,23 @@
-import type { ApiPlugin } from '../../dependencies';
+import { getExportFileName, toCalendarDate, XLSX_MIME_TYPE } from '@openside/domain';
 
-export const exportRoutes: ApiPlugin = async () => {};
+import type { ApiPlugin } from '../../dependencies';
+import { MINUTE_MS } from '../../lib/clock';
+import { createSubprocessRunner } from '../../lib/subprocess';
+import { ADMIN_ACCESS } from '../../plugins/access-control';
+import type { ExportRequest } from './export-process';
+
+export const exportRoutes: ApiPlugin = async (app, { config, clock }) => {
+  const exportInSubprocess = createSubprocessRunner<ExportRequest, Buffer>(
+    new URL('export-process.ts', import.meta.url),
+    { timeoutMs: 5 * MINUTE_MS, maxHeapMegabytes: 2048 },
+  );
+
+  app.get('/exports/workbook', { config: ADMIN_ACCESS }, async (_request, reply) => {
+    const workbook = await exportInSubprocess({ databaseUrl: config.DATABASE_URL });
+    const fileName = getExportFileName(toCalendarDate(clock.getTimestamp()));
+    return reply
+      .type(XLSX_MIME_TYPE)
+      .header('Content-Disposition', `attachment; filename="${fileName}"`)
+      .send(workbook);
+  });
+};

@@ -1,3 +1,52 @@
-import type { ApiPlugin } from '../../dependencies';
+import multipart from '@fastify/multipart';
+import { importResultSchema } from '@openside/domain';
 
-export const importRoutes: ApiPlugin = async () => {};
+import type { ApiPlugin } from '../../dependencies';
+import { MINUTE_MS } from '../../lib/clock';
+import { createSubprocessRunner, SubprocessLimitError } from '../../lib/subprocess';
+import { ADMIN_ACCESS } from '../../plugins/access-control';
+import { createFileLimitError } from './files/file-errors';
+import type { ParsedFile, ParseRequest } from './parse-file';
+import { importBodySchema, readMultipartBody } from './request-body';
+import { commitImport, previewImport } from './service';
+
+const importRouteSchema = {
+  consumes: ['multipart/form-data'],
+  body: importBodySchema,
+  response: { 200: importResultSchema },
+};
+
+function rethrowParseError(error: unknown): never {
+  if (!(error instanceof SubprocessLimitError)) throw error;
+  throw createFileLimitError(
+    'Parsing file exceeded the time or memory limit',
+    'This file has too many cells to read. Copy the clients into a new spreadsheet.',
+  );
+}
+
+export const importRoutes: ApiPlugin = async (app, { database, clock }) => {
+  await app.register(multipart);
+  const parseInSubprocess = createSubprocessRunner<ParseRequest, ParsedFile>(
+    new URL('parse-process.ts', import.meta.url),
+    { timeoutMs: MINUTE_MS, maxHeapMegabytes: 512 },
+  );
+
+  app.post(
+    '/imports',
+    { config: ADMIN_ACCESS, schema: importRouteSchema, preValidation: readMultipartBody },
+    async (request) => {
+      const { file: bytes, dryRun, ...options } = request.body;
+      const currentYear = new Date(clock.getTimestamp()).getUTCFullYear();
+      const parsedFile = await parseInSubprocess({ bytes, options, currentYear }).catch(
+        rethrowParseError,
+      );
+      if (dryRun) return previewImport(database.reader, parsedFile, options);
+
+      return database.runWriteTransaction(async (transaction) => {
+        // A caller who was deactivated during the upload must not become the owner of clients.
+        await request.revalidateSession();
+        return commitImport(transaction, parsedFile, options, request.session.agent.id);
+      });
+    },
+  );
+};

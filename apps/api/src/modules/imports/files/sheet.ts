@@ -1,0 +1,45 @@
+/** A date cell is a `YYYY-MM-DD` string, and an empty cell is `''`. */
+export type Cell = string | number;
+
+export interface SheetRow {
+  /** Counts from 1, empty rows included. */
+  rowNumber: number;
+  cells: Cell[];
+}
+
+export interface Sheet {
+  /** Null for a CSV file. */
+  name: string | null;
+  /** The rows that have a value. */
+  rows: SheetRow[];
+}
+
+/** Removes invisible characters and repeated spaces. Line breaks stay, as they separate values. */
+function normalizeCell(cell: Cell): Cell {
+  if (typeof cell === 'number' || cell === '') return cell;
+  return cell
+    .normalize('NFC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/(?:(?!\n)[\s\p{Cc}])+/gu, ' ')
+    .trim();
+}
+
+export function createSheet(name: string | null, grid: Cell[][]): Sheet {
+  const rows = grid.flatMap((rawCells, rowIndex) => {
+    const cells = rawCells.map(normalizeCell);
+    return countValues(cells) > 0 ? [{ rowNumber: rowIndex + 1, cells }] : [];
+  });
+  return { name, rows };
+}
+
+export function countValues(cells: Cell[]): number {
+  return cells.filter((cell) => cell !== '').length;
+}
+
+export function getCellText({ cells }: SheetRow, columnIndex: number): string {
+  return String(cells[columnIndex] ?? '');
+}
+
+export function toSingleLine(text: string): string {
+  return text.replace(/\s+/g, ' ');
+}

@@ -1,0 +1,88 @@
+import {
+  type Client,
+  getClientName,
+  getClientNameKey,
+  groupItems,
+  type ImportDuplicateRow,
+  toCompactKey,
+} from '@openside/domain';
+
+import type { ClientRow } from './rows/parse-row';
+
+export type ClientIdentity = Pick<Client, 'firstName' | 'lastName' | 'birthDate'>;
+
+export interface ClubIdentity {
+  id: string;
+  name: string;
+  /** Null for a new club while `defaultClubCountry` is missing. */
+  country: string | null;
+}
+
+export interface StoredIdentities {
+  clients: ClientIdentity[];
+  clubs: ClubIdentity[];
+}
+
+export interface PlannedClient {
+  row: ClientRow;
+  clubId: string | null;
+}
+
+export interface ImportPlan {
+  newClients: PlannedClient[];
+  newClubs: ClubIdentity[];
+  duplicates: ImportDuplicateRow[];
+  /** True when `defaultClubCountry` gives a new club its country or selects among namesakes. */
+  needsClubCountry: boolean;
+}
+
+function getDuplicateKey(client: ClientIdentity): string {
+  return `${getClientNameKey(client)}|${client.birthDate}`;
+}
+
+/** Separates new clients from duplicates, and matches each club name to a stored or new club. */
+export function planImport(
+  clientRows: ClientRow[],
+  stored: StoredIdentities,
+  defaultClubCountry: string | undefined,
+): ImportPlan {
+  const plan: ImportPlan = {
+    newClients: [],
+    newClubs: [],
+    duplicates: [],
+    needsClubCountry: false,
+  };
+  const clubsByKey = groupItems(stored.clubs, ({ name }) => toCompactKey(name));
+  const rowNumbersByKey = new Map<string, number | null>(
+    stored.clients.map((client) => [getDuplicateKey(client), null]),
+  );
+
+  function resolveClubId(name: string, rowCountry: string | null): string {
+    const key = toCompactKey(name);
+    const namesakes = clubsByKey.get(key) ?? [];
+    if (!rowCountry && namesakes.length === 1 && namesakes[0]) return namesakes[0].id;
+
+    plan.needsClubCountry ||= !rowCountry;
+    const country = rowCountry ?? defaultClubCountry ?? null;
+    const matchingClub = namesakes.find((club) => club.country === country);
+    if (matchingClub) return matchingClub.id;
+
+    const newClub = { id: crypto.randomUUID(), name, country };
+    clubsByKey.set(key, [...namesakes, newClub]);
+    plan.newClubs.push(newClub);
+    return newClub.id;
+  }
+
+  for (const row of clientRows) {
+    const { rowNumber, birthDate, clubName, clubCountry } = row;
+    const key = getDuplicateKey(row);
+    const originalRowNumber = rowNumbersByKey.get(key);
+    if (originalRowNumber === undefined) {
+      rowNumbersByKey.set(key, rowNumber);
+      plan.newClients.push({ row, clubId: clubName && resolveClubId(clubName, clubCountry) });
+    } else {
+      plan.duplicates.push({ rowNumber, name: getClientName(row), birthDate, originalRowNumber });
+    }
+  }
+  return plan;
+}

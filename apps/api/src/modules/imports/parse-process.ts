@@ -1,0 +1,4 @@
+import { serveTask } from '../../lib/subprocess';
+import { parseImportFile } from './parse-file';
+
+serveTask(parseImportFile);

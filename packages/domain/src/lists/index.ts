@@ -1,2 +1,3 @@
 export * from './list-status';
+export * from './player-profile';
 export * from './schemas';

@@ -9,19 +9,30 @@ import {
   timestampSchema,
 } from '../common';
 
+export const MAX_LIST_ENTRY_COUNT = 200;
+export const LIST_FULL_MESSAGE = `A list holds at most ${MAX_LIST_ENTRY_COUNT} players`;
+export const LIST_LINK_VALIDITY_DAYS = 30;
+
 /** In transition order: a list only moves to a later status. */
 export const LIST_STATUSES = ['draft', 'sent', 'opened', 'answered'] as const;
 export type ListStatus = (typeof LIST_STATUSES)[number];
 
-export const listInputSchema = z.object({
+const clientIdsSchema = z.array(idSchema).max(MAX_LIST_ENTRY_COUNT, LIST_FULL_MESSAGE);
+
+const listFieldsSchema = z.object({
   clubId: createIdSchema('Choose a club'),
   opportunityId: optionalIdSchema,
   name: createNameSchema('Enter a name for the list'),
   status: z.enum(LIST_STATUSES, 'Choose a status').default('draft'),
 });
+
+export const listInputSchema = listFieldsSchema.extend({
+  /** Replaces the list's entries, in this order. When omitted, they are unchanged. */
+  clientIds: clientIdsSchema.optional(),
+});
 export type ListInput = z.output<typeof listInputSchema>;
 
-export const listSchema = listInputSchema.extend({
+export const listSchema = listFieldsSchema.extend({
   ...recordFields,
   sentAt: timestampSchema.nullable(),
   openedAt: timestampSchema.nullable(),
@@ -37,3 +48,11 @@ export const listEntrySchema = z.object({
   order: z.number().int(),
 });
 export type ClubListEntry = z.output<typeof listEntrySchema>;
+
+export const listEntriesInputSchema = z.object({ clientIds: clientIdsSchema });
+
+export const listEntriesSchema = z.object({ items: z.array(listEntrySchema) });
+export type ListEntries = z.output<typeof listEntriesSchema>;
+
+export const listLinkSchema = z.object({ url: z.url(), expiresAt: timestampSchema });
+export type ListLink = z.output<typeof listLinkSchema>;

@@ -1,2 +1,4 @@
 export * from './answers';
+export * from './level-range';
 export * from './schemas';
+export * from './suggestions';

@@ -57,3 +57,11 @@ export const submissionSchema = submissionInputSchema.extend({
   answeredAt: timestampSchema.nullable(),
 });
 export type Submission = z.output<typeof submissionSchema>;
+
+/** What a club submits for one player on its page. A null `comment` keeps the stored one. */
+export const clubAnswerSchema = z.object({
+  clientId: idSchema,
+  status: z.enum(ANSWER_STATUSES, 'Choose “Interested” or “Not for us”'),
+  comment: createOptionalTextSchema(MAX_TEXT_LENGTH),
+});
+export type ClubAnswer = z.output<typeof clubAnswerSchema>;

@@ -4,6 +4,8 @@ import { deleteRecord, getRecord, listRecords } from '../../db/records';
 import type { ApiPlugin } from '../../dependencies';
 import { createRecordSchemas, pageQuerySchema } from '../../lib/record-schemas';
 import { sendInsertResult } from '../../lib/replies';
+import { listEntryRoutes } from './entry-routes';
+import { listLinkRoutes } from './link-routes';
 import { createList, updateList } from './service';
 
 const listSchemas = createRecordSchemas(
@@ -12,8 +14,12 @@ const listSchemas = createRecordSchemas(
   pageQuerySchema.extend({ clubId: idSchema.optional(), opportunityId: idSchema.optional() }),
 );
 
-export const listRoutes: ApiPlugin = async (app, { database, clock }) => {
+export const listRoutes: ApiPlugin = async (app, dependencies) => {
+  const { database, clock } = dependencies;
   const { reader, runWriteTransaction } = database;
+
+  await app.register(listEntryRoutes, dependencies);
+  await app.register(listLinkRoutes, dependencies);
 
   app.get('/lists', { schema: listSchemas.list }, ({ query }) =>
     listRecords(reader, 'lists', query),

@@ -3,12 +3,10 @@ import {
   isLaterListStatus,
   type ListInput,
   type ListStatus,
-  type Submission,
 } from '@openside/domain';
 
 import type { Transaction } from '../../db/database';
 import {
-  findRecords,
   getRecord,
   getRecordAtVersion,
   insertRecord,
@@ -18,6 +16,7 @@ import {
 import { createFieldError, ProblemError } from '../../lib/problem-error';
 import type { CreateBody, UpdateBody } from '../../lib/record-schemas';
 import { type ChangeOrigin, insertFeedItem } from '../feed/repository';
+import { replaceListEntries, submitListedClients } from './entry-service';
 
 /**
  * Records that `list` was sent, opened or answered. The status never moves back, and the first
@@ -53,12 +52,13 @@ async function assertOpportunityClub(transaction: Transaction, list: ClubList): 
 
 export async function createList(
   transaction: Transaction,
-  body: CreateBody<ListInput>,
+  { clientIds, ...body }: CreateBody<ListInput>,
   origin: ChangeOrigin,
 ): Promise<InsertResult<ClubList>> {
   const result = await insertRecord(transaction, 'lists', { ...body, status: 'draft' });
   if (!result.isCreated) return result;
   await assertOpportunityClub(transaction, result.record);
+  if (clientIds) await replaceListEntries(transaction, result.record, clientIds);
   return {
     ...result,
     record: await recordListEvent(transaction, result.record, body.status, origin),
@@ -68,7 +68,7 @@ export async function createList(
 export async function updateList(
   transaction: Transaction,
   id: string,
-  { status, ...values }: UpdateBody<ListInput>,
+  { status, clientIds, ...values }: UpdateBody<ListInput>,
   origin: ChangeOrigin,
 ): Promise<ClubList> {
   const stored = await getRecordAtVersion(transaction, 'lists', {
@@ -86,19 +86,7 @@ export async function updateList(
   }
   const list = await updateRecord(transaction, 'lists', id, values);
   await assertOpportunityClub(transaction, list);
+  if (clientIds) await replaceListEntries(transaction, list, clientIds);
+  if (list.opportunityId !== stored.opportunityId) await submitListedClients(transaction, list);
   return status === stored.status ? list : recordListEvent(transaction, list, status, origin);
-}
-
-/** Moves the sent and opened lists that offer the player of `submission` to answered. */
-export async function markListsAnswered(
-  transaction: Transaction,
-  { opportunityId, clientId }: Submission,
-): Promise<void> {
-  const entries = await findRecords(transaction, 'entries', { clientId });
-  const listIds = new Set(entries.map(({ listId }) => listId));
-  for (const { id, status } of await findRecords(transaction, 'lists', { opportunityId })) {
-    if (listIds.has(id) && (status === 'sent' || status === 'opened')) {
-      await updateRecord(transaction, 'lists', id, { status: 'answered' });
-    }
-  }
 }

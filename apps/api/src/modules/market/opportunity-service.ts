@@ -1,4 +1,10 @@
-import { MAX_LEVEL, MIN_LEVEL, type Opportunity, type OpportunityInput } from '@openside/domain';
+import {
+  getDefaultLevelRange,
+  type LevelRange,
+  MAX_LEVEL,
+  type Opportunity,
+  type OpportunityInput,
+} from '@openside/domain';
 
 import type { Transaction } from '../../db/database';
 import {
@@ -11,8 +17,6 @@ import {
 } from '../../db/records';
 import { createFieldError } from '../../lib/problem-error';
 import type { CreateBody, UpdateBody } from '../../lib/record-schemas';
-
-type LevelRange = Pick<Opportunity, 'minLevel' | 'maxLevel'>;
 
 /** Fills an omitted bound from `defaults`, limited so that `minLevel <= maxLevel`. */
 function completeLevelRange(input: Partial<LevelRange>, defaults: LevelRange): LevelRange {
@@ -34,10 +38,7 @@ export async function createOpportunity(
   body: CreateBody<OpportunityInput>,
 ): Promise<InsertResult<Opportunity>> {
   const clubLevel = await findClubLevel(transaction, body.clubId);
-  const levelRange = completeLevelRange(body, {
-    minLevel: clubLevel ?? MIN_LEVEL,
-    maxLevel: clubLevel ?? MAX_LEVEL,
-  });
+  const levelRange = completeLevelRange(body, getDefaultLevelRange(clubLevel));
   return insertRecord(transaction, 'opportunities', { ...body, ...levelRange });
 }
 

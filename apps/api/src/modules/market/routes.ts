@@ -15,7 +15,7 @@ import {
 } from '../../lib/record-schemas';
 import { sendInsertResult } from '../../lib/replies';
 import { createOpportunity, updateOpportunity } from './opportunity-service';
-import { createSubmission, updateSubmission } from './submission-service';
+import { createSubmission, deleteSubmission, updateSubmission } from './submission-service';
 
 const opportunitySchemas = createRecordSchemas(
   opportunityInputSchema,
@@ -94,9 +94,7 @@ export const marketRoutes: ApiPlugin = async (app, { database, clock }) => {
     '/submissions/:id',
     { schema: submissionSchemas.remove },
     async ({ params }, reply) => {
-      await runWriteTransaction((transaction) =>
-        deleteRecord(transaction, 'submissions', params.id),
-      );
+      await runWriteTransaction((transaction) => deleteSubmission(transaction, params.id));
       return reply.code(204).send();
     },
   );

@@ -2,6 +2,9 @@ import { isAnswerStatus, type Submission, type SubmissionInput } from '@openside
 
 import type { Transaction } from '../../db/database';
 import {
+  deleteRecord,
+  findRecord,
+  findRecords,
   getRecord,
   getRecordAtVersion,
   insertRecord,
@@ -11,7 +14,8 @@ import {
 import { createFieldError, ProblemError } from '../../lib/problem-error';
 import type { CreateBody, UpdateBody } from '../../lib/record-schemas';
 import { type ChangeOrigin, insertFeedItem } from '../feed/repository';
-import { markListsAnswered } from '../lists/service';
+import { deleteSubmissionEntries, markListsAnswered } from '../lists/repository';
+import { insertSubmissions } from './repository';
 
 /** Sets the status and comment. A changed answer posts to the feed and moves the linked lists. */
 export async function recordSubmissionStatus(
@@ -43,6 +47,15 @@ export async function recordSubmissionStatus(
   });
 }
 
+async function assertOpportunityOpen(
+  transaction: Transaction,
+  opportunityId: string,
+): Promise<void> {
+  if ((await getRecord(transaction, 'opportunities', opportunityId)).status === 'closed') {
+    throw new ProblemError('OPPORTUNITY_CLOSED', `Opportunity ${opportunityId} is closed`);
+  }
+}
+
 export async function createSubmission(
   transaction: Transaction,
   body: CreateBody<SubmissionInput>,
@@ -57,9 +70,7 @@ export async function createSubmission(
   });
   if (!result.isCreated) return result;
 
-  if ((await getRecord(transaction, 'opportunities', opportunityId)).status === 'closed') {
-    throw new ProblemError('OPPORTUNITY_CLOSED', `Opportunity ${opportunityId} is closed`);
-  }
+  await assertOpportunityOpen(transaction, opportunityId);
   if ((await getRecord(transaction, 'clients', clientId)).archived) {
     throw createFieldError('clientId', 'An archived client cannot be put forward');
   }
@@ -67,6 +78,20 @@ export async function createSubmission(
     ...result,
     record: await recordSubmissionStatus(transaction, result.record, body, origin),
   };
+}
+
+/** Puts forward those of `clientIds` that have no submission for the opportunity. */
+export async function createMissingSubmissions(
+  transaction: Transaction,
+  opportunityId: string,
+  clientIds: string[],
+): Promise<void> {
+  const submissions = await findRecords(transaction, 'submissions', { opportunityId });
+  const submittedIds = new Set(submissions.map(({ clientId }) => clientId));
+  const missingIds = clientIds.filter((clientId) => !submittedIds.has(clientId));
+  if (missingIds.length === 0) return;
+  await assertOpportunityOpen(transaction, opportunityId);
+  await insertSubmissions(transaction, opportunityId, missingIds);
 }
 
 /** Changes the status and comment only: the opportunity and the client are fixed. */
@@ -81,4 +106,12 @@ export async function updateSubmission(
     updatedAt: body.updatedAt,
   });
   return recordSubmissionStatus(transaction, stored, body, origin);
+}
+
+/** Also removes the player from the opportunity's lists, so that their club pages omit him. */
+export async function deleteSubmission(transaction: Transaction, id: string): Promise<void> {
+  const submission = await findRecord(transaction, 'submissions', id);
+  if (!submission) return;
+  await deleteSubmissionEntries(transaction, submission);
+  await deleteRecord(transaction, 'submissions', id);
 }

@@ -1,6 +1,6 @@
 import type { Note, NoteInput, Todo, TodoInput, VersionedRecord } from '@openside/domain';
 
-import type { QueuedEdit, RejectedMutation } from '@/stores/queue-store';
+import type { QueuedEdit, RejectedMutation, RejectionReason } from '@/stores/queue-store';
 
 import type { ApiResult } from '../api-result';
 import type { ServiceContext } from '../service-context';
@@ -34,19 +34,21 @@ export function createQueuedEditService(
 
   /** Clears references to records that no longer exist, which the server would refuse again. */
   function detachMissingParents(edit: QueuedEdit): QueuedEdit {
-    const { clients, opportunities } = stores.records.getState().replica;
+    const { replica, isLoaded } = stores.records.getState();
+    if (!isLoaded) return edit;
+    const { clients, opportunities } = replica;
     const clientId = clients.get(edit.record.clientId ?? '')?.id ?? null;
     if (edit.collection === 'todos') return patchRecord(edit, { clientId });
     const opportunityId = opportunities.get(edit.record.opportunityId ?? '')?.id ?? null;
     return patchRecord(edit, { clientId, opportunityId });
   }
 
-  function retargetEdit(edit: QueuedEdit): QueuedEdit {
+  /** Only the server's `reason` proves a deletion: the replica may not be loaded yet. */
+  function retargetEdit(edit: QueuedEdit, reason: RejectionReason): QueuedEdit {
     if (edit.operation === 'delete') return edit;
+    if (reason === 'deleted') return { ...patchRecord(edit, createIdentity()), operation: 'create' };
     const storedRecord = stores.records.getState().replica[edit.collection].get(edit.record.id);
-    return storedRecord
-      ? { ...patchRecord(edit, { updatedAt: storedRecord.updatedAt }), operation: 'update' }
-      : { ...patchRecord(detachMissingParents(edit), createIdentity()), operation: 'create' };
+    return storedRecord ? patchRecord(edit, { updatedAt: storedRecord.updatedAt }) : edit;
   }
 
   return {
@@ -63,6 +65,6 @@ export function createQueuedEditService(
     },
     updateTodo: (record) => enqueueEdit({ collection: 'todos', operation: 'update', record }),
     deleteTodo: (record) => enqueueEdit({ collection: 'todos', operation: 'delete', record }),
-    retryMutation: ({ mutationId, reason, ...edit }) => enqueueEdit(retargetEdit(edit), mutationId),
+    retryMutation: ({ mutationId, reason, ...edit }) => enqueueEdit(retargetEdit(detachMissingParents(edit), reason), mutationId),
   };
 }

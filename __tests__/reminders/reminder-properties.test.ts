@@ -2,8 +2,7 @@ import { addDays, MAX_SCHEDULED_REMINDERS, toCalendarDate } from '@openside/doma
 import fc from 'fast-check';
 
 import { buildClient, buildContract, buildOption } from '@/packages/domain/test/builders';
-
-import { AGENT_ID, createReminderDevice } from './reminder-device';
+import { AGENT_ID, createReminderDevice } from '@/test/reminder-device';
 
 // The real text lists five deadlines at most; the oracle needs every one that a notification covers.
 jest.mock('@/services/reminders/reminder-notification', () => ({

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { getAgentKey } from '@/constants/storage-keys';
 import { buildContract } from '@/packages/domain/test/builders';
-
 import {
   AGENT_ID,
   client,
@@ -11,7 +10,7 @@ import {
   getPendingTimes,
   permit,
   permitExpiringToday,
-} from './reminder-device';
+} from '@/test/reminder-device';
 
 let device;
 

@@ -2,10 +2,9 @@ import { addDays } from '@openside/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { pickDate, pressButton, pressTab, waitForTextRemoval } from '@/test/interactions';
+import { getPendingTimes } from '@/test/reminder-device';
 import { createDevice, launchApp, relaunchApp, renderApp, waitForToday } from '@/test/render-app';
 import { setUpTestApi } from '@/test/test-api';
-
-import { getPendingTimes } from './reminder-device';
 
 const api = setUpTestApi();
 

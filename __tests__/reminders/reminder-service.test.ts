@@ -9,7 +9,6 @@ import {
   buildNote,
   buildOption,
 } from '@/packages/domain/test/builders';
-
 import {
   AGENT_ID,
   client,
@@ -18,7 +17,7 @@ import {
   getPendingTimes,
   permit,
   permitExpiringToday,
-} from './reminder-device';
+} from '@/test/reminder-device';
 
 let device;
 

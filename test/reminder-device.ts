@@ -8,7 +8,8 @@ import { buildClient, buildPermit } from '@/packages/domain/test/builders';
 import { createReminderService } from '@/services/reminders/reminder-service';
 import { createStores, resetAgentStores } from '@/stores/create-stores';
 import { applyChanges, EMPTY_REPLICA } from '@/stores/record-store';
-import { createHeadlessAdapters } from '@/test/fakes/headless-adapters';
+
+import { createHeadlessAdapters } from './fakes/headless-adapters';
 
 export const AGENT_ID = randomUUID();
 export const client = buildClient({ ownerAgentId: AGENT_ID });

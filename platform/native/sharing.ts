@@ -1,21 +1,46 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import type { Sharing } from '../sharing';
 
+/**
+ * On Android `shareAsync` resolves when the chooser's activity returns, and the receiving app may
+ * open the file later. On iOS it resolves after the receiving activity has finished.
+ */
+const ANDROID_DELETION_DELAY_MS = 10 * 60_000;
+
+function deleteDirectory(directory: Directory): void {
+  try {
+    if (directory.exists) directory.delete();
+  } catch {
+    // The next launch tries again, and the system also purges the cache directory.
+  }
+}
+
 export function createSharing(): Sharing {
+  const sharedDirectory = new Directory(Paths.cache, 'shared-files');
+  // Removes the files of a process that ended before deleting them.
+  deleteDirectory(sharedDirectory);
+
   return {
     async shareText(title, text) {
       await Share.share({ title, message: text }, { subject: title, dialogTitle: title });
     },
     async shareFile({ fileName, mimeType, bytes }) {
-      const file = new File(Paths.cache, fileName);
+      // One directory per call, so that a delayed deletion spares a later file of the same name.
+      const directory = new Directory(sharedDirectory, String(Date.now()));
       try {
+        directory.create({ intermediates: true, idempotent: true });
+        const file = new File(directory, fileName);
         file.write(bytes);
         await shareAsync(file.uri, { mimeType });
       } finally {
-        if (file.exists) file.delete();
+        if (Platform.OS === 'android') {
+          setTimeout(() => deleteDirectory(directory), ANDROID_DELETION_DELAY_MS);
+        } else {
+          deleteDirectory(directory);
+        }
       }
     },
   };

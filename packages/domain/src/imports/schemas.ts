@@ -33,6 +33,13 @@ const importChoiceSchema = importOptionsSchema.keyof().exclude(['sport', 'sheetN
 /** An option that only some files need. */
 export type ImportChoice = z.output<typeof importChoiceSchema>;
 
+export const MISSING_CHOICE_MESSAGES: Record<ImportChoice, string> = {
+  columnMapping: 'Choose the column that holds the names',
+  dateOrder: 'Choose whether the day or the month comes first in dates',
+  defaultClubCountry: 'Choose the country of the new clubs',
+  defaultContractStartDate: 'Choose a start date for the contracts that have none',
+};
+
 const previewRowSchema = clientInputSchema
   .omit({ currentClubId: true, ownerAgentId: true })
   .extend({

@@ -1,8 +1,8 @@
 import {
-  type ImportChoice,
   type ImportOptions,
   type ImportResult,
   MAX_IMPORT_ROW_COUNT,
+  MISSING_CHOICE_MESSAGES,
 } from '@openside/domain';
 
 import type { QueryExecutor, Transaction } from '../../db/database';
@@ -12,13 +12,6 @@ import type { ParsedFile } from './parse-file';
 import { insertPlannedRecords, readStoredIdentities } from './repository';
 
 const MAX_PREVIEW_ROW_COUNT = 1_000;
-
-const MISSING_CHOICE_MESSAGES: Record<ImportChoice, string> = {
-  columnMapping: 'Choose the column that holds the names',
-  dateOrder: 'Choose whether the day or the month comes first in dates',
-  defaultClubCountry: 'Choose the country of the new clubs',
-  defaultContractStartDate: 'Choose a start date for the contracts that have none',
-};
 
 async function prepareImport(
   executor: QueryExecutor,

@@ -9,8 +9,9 @@ import { createSheet, type Sheet } from './sheet';
 
 /** The comma is last, so that a single column of "Dupont, Antoine" values stays one column. */
 const DELIMITERS = [';', '\t', '|', ','];
-const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
-const BINARY_CHARACTER = /[\0-\b]/;
+const SAMPLE_LENGTH = 64 * 1024;
+const CONTROL_CHARACTER = /(?![\t\n])\p{Cc}/gu;
+const MAX_CONTROL_CHARACTER_RATIO = 0.01;
 const MIN_ROW_COUNT_FOR_TRUNCATION_CHECK = 3;
 
 /**
@@ -18,7 +19,7 @@ const MIN_ROW_COUNT_FOR_TRUNCATION_CHECK = 3;
  * guess counts fields per line, which a title row or decimal commas mislead.
  */
 function findDelimiter(text: string): string | undefined {
-  const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
+  const sample = text.slice(0, SAMPLE_LENGTH);
   const [bestRow] = DELIMITERS.flatMap((delimiter) =>
     Papa.parse<string[]>(sample, { delimiter, preview: HEADER_SEARCH_ROW_COUNT }).data.map(
       (cells) => ({ delimiter, headerCount: countKnownHeaders(cells), cellCount: cells.length }),
@@ -47,9 +48,17 @@ function assertCompleteLastRow(text: string, { rows }: Sheet): void {
   }
 }
 
+function isBinary(text: string): boolean {
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const controlCharacterCount = sample.match(CONTROL_CHARACTER)?.length ?? 0;
+  return controlCharacterCount > sample.length * MAX_CONTROL_CHARACTER_RATIO;
+}
+
 export function readCsvSheet(bytes: Buffer): Sheet {
-  const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8').replace(/\r\n?/g, '\n');
-  if (BINARY_CHARACTER.test(text)) throw createFileTypeError('file contains control characters');
+  const encoding = chardet.detect(bytes) ?? '';
+  if (!iconv.encodingExists(encoding)) throw createFileTypeError('file has no known encoding');
+  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
+  if (isBinary(text)) throw createFileTypeError('file contains control characters');
 
   const { data, errors } = Papa.parse<string[]>(text, { delimiter: findDelimiter(text) });
   const quoteError = errors.find(({ type }) => type === 'Quotes');

@@ -1,6 +1,6 @@
 import { fileTypeFromBuffer } from 'file-type';
 
-import { createUnreadableFileError } from './file-errors';
+import { createFileTypeError, createUnreadableFileError } from './file-errors';
 import { readCsvSheet } from './read-csv';
 import { readXlsxSheets } from './read-xlsx';
 import type { Sheet } from './sheet';
@@ -17,6 +17,7 @@ export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
       'This is an old XLS file or a workbook with a password. Save it as XLSX without a password.',
     );
   }
+  if (fileType?.ext === 'pdf') throw createFileTypeError('file is a PDF');
   const sheets = fileType?.ext === 'zip' ? await readXlsxSheets(bytes) : [readCsvSheet(bytes)];
   return sheets.filter(({ rows }) => rows.length > 0);
 }

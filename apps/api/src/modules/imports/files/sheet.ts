@@ -19,7 +19,7 @@ function normalizeCell(cell: Cell): Cell {
   if (typeof cell === 'number' || cell === '') return cell;
   return cell
     .normalize('NFC')
-    .replace(/\p{Cf}/gu, '')
+    .replace(/(?!\p{Join_Control})\p{Cf}/gu, '')
     .replace(/(?:(?!\n)[\s\p{Cc}])+/gu, ' ')
     .trim();
 }

@@ -1,6 +1,6 @@
 import { type ClientType, type JiffStatus, type Sport, toCompactKey } from '@openside/domain';
 
-import { type ParseResult, rejectValue } from './parse-result';
+import type { ParseResult } from './parse-result';
 
 const YES_KEYWORDS = 'yes, y, true, oui, o, vrai, 1, x';
 const NO_KEYWORDS = 'no, n, false, non, faux, 0';
@@ -8,7 +8,7 @@ const NO_KEYWORDS = 'no, n, false, non, faux, 0';
 /** Returns a parser that accepts the comma-separated keywords of each value. */
 function createKeywordParser<Value>(
   keywordsByValue: [Value, string][],
-  rejectionReason: string,
+  message: string,
 ): (text: string) => ParseResult<Value> {
   const valuesByKey = new Map(
     keywordsByValue.flatMap(([value, keywords]) =>
@@ -17,7 +17,7 @@ function createKeywordParser<Value>(
   );
   return (text) => {
     const value = valuesByKey.get(toCompactKey(text));
-    return value === undefined ? rejectValue(rejectionReason) : { value };
+    return value === undefined ? { value: null, message } : { value };
   };
 }
 
@@ -27,7 +27,7 @@ export const parseClientType = createKeywordParser<ClientType>(
     ['coach', 'coach, head coach, assistant coach, entraîneur, entraîneure, entraîneuse'],
     ['staff', 'staff, staff member, staff technique, encadrement, personnel'],
   ],
-  'Not player, coach or staff',
+  'Not player, coach or staff. Saved as a player.',
 );
 
 export const parseJiffStatus = createKeywordParser<JiffStatus>(
@@ -36,7 +36,7 @@ export const parseJiffStatus = createKeywordParser<JiffStatus>(
     ['no', `${NO_KEYWORDS}, non jiff, not jiff`],
     ['unknown', 'unknown, inconnu'],
   ],
-  'Not yes or no',
+  'Not yes or no. Saved as unknown.',
 );
 
 export const parseBoolean = createKeywordParser(
@@ -44,7 +44,7 @@ export const parseBoolean = createKeywordParser(
     [true, YES_KEYWORDS],
     [false, NO_KEYWORDS],
   ],
-  'Not yes or no',
+  'Not yes or no. Saved as not archived.',
 );
 
 export const parseSports = createKeywordParser<Sport[]>(
@@ -53,7 +53,7 @@ export const parseSports = createKeywordParser<Sport[]>(
     [['football'], 'football, foot, soccer'],
     [['rugby', 'football'], 'rugby football, football rugby'],
   ],
-  'Not rugby or football',
+  'Not rugby or football. The sport you chose was used.',
 );
 
 const PLACEHOLDER = /^([-–—?./_\s]*|n\/a|n\.a\.|null|none)$/i;

@@ -9,11 +9,11 @@ const POUNDS_PER_STONE = 14;
 const MAX_HEIGHT_METRES = 3;
 
 function normalizeMeasurement(text: string): string {
-  return text.toLowerCase().replaceAll(' ', '').replace(',', '.');
+  return text.normalize('NFKC').toLowerCase().replaceAll(' ', '').replace(',', '.');
 }
 
 function toCentimetres(text: string): number {
-  const [, feet, inches = 0] = /^(\d)(?:['’′]|ft)(\d{1,2})?(?:["”″]|''|in)?$/.exec(text) ?? [];
+  const [, feet, inches = 0] = /^(\d)(?:['’′]|ft)(\d{1,2})?(?:["”]|['’′]{2}|in)?$/.exec(text) ?? [];
   if (feet) return (Number(feet) * INCHES_PER_FOOT + Number(inches)) * CENTIMETRES_PER_INCH;
   const amount = Number(/^([\d.]+)(c?m)?$/.exec(text.replace(/^(\d)m(\d\d)$/, '$1.$2'))?.[1]);
   return amount < MAX_HEIGHT_METRES ? amount * 100 : amount;

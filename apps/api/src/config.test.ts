@@ -26,3 +26,9 @@ test('PUBLIC_URL must use https on a host that is not loopback', () => {
 test('the trailing slash of PUBLIC_URL is removed', () => {
   assert.equal(parseConfig(VALID_VARIABLES).PUBLIC_URL, 'https://api.atlas.example');
 });
+
+for (const name of ['APPLE_TEAM_ID', 'ANDROID_CERTIFICATE_FINGERPRINTS']) {
+  test(`a malformed ${name} is named in the error`, () => {
+    assert.throws(() => parseConfig({ ...VALID_VARIABLES, [name]: 'AB:12' }), new RegExp(name));
+  });
+}

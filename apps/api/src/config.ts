@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+const SHA_256_FINGERPRINT = /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/;
 
 function isHttpsOrLoopback(url: string): boolean {
   const { protocol, hostname } = new URL(url);
@@ -8,6 +9,9 @@ function isHttpsOrLoopback(url: string): boolean {
 }
 
 const requiredTextSchema = z.string('is required').trim().min(1, 'is required');
+const commaSeparatedListSchema = z
+  .string()
+  .transform((list) => list.split(',').map((entry) => entry.trim()));
 
 const configSchema = z.object({
   DATABASE_URL: requiredTextSchema.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
@@ -21,9 +25,7 @@ const configSchema = z.object({
   DOCUMENT_DIRECTORY: requiredTextSchema,
   HOST: requiredTextSchema.default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  TRUST_PROXY: z
-    .string()
-    .transform((list) => list.split(',').map((entry) => entry.trim()))
+  TRUST_PROXY: commaSeparatedListSchema
     .pipe(
       z.array(
         z.union(
@@ -41,6 +43,21 @@ const configSchema = z.object({
     .prefault('loopback'),
   LOG_LEVEL: z.enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace']).default('info'),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
+  APPLICATION_ID: requiredTextSchema.default('app.openside.agent'),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'must be 10 upper-case letters or digits')
+    .optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: commaSeparatedListSchema
+    .pipe(
+      z.array(
+        z
+          .string()
+          .toUpperCase()
+          .regex(SHA_256_FINGERPRINT, 'must list SHA-256 fingerprints as 32 colon-separated bytes'),
+      ),
+    )
+    .optional(),
 });
 
 export type Config = z.output<typeof configSchema>;

@@ -1,1 +1,3 @@
+export * from './invite-link';
+export * from './lock-state';
 export * from './schemas';

@@ -1,5 +1,5 @@
 import type { Agent } from '@openside/domain';
-import { and, eq, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, lte, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { QueryExecutor, Transaction } from '../../db/database';
 import { agents, authUsers, sessions, signInAttempts } from '../../db/tables';
@@ -49,6 +49,52 @@ export async function updateSession(
 
 export async function deleteSession(transaction: Transaction, id: string): Promise<void> {
   await transaction.delete(sessions).where(eq(sessions.id, id));
+}
+
+/** Deletes the agent's sessions except `keptSessionId`. Their document links cascade. */
+export async function deleteAgentSessions(
+  transaction: Transaction,
+  agentId: string,
+  keptSessionId?: string,
+): Promise<void> {
+  await transaction
+    .delete(sessions)
+    .where(
+      and(
+        eq(sessions.agentId, agentId),
+        keptSessionId ? ne(sessions.id, keptSessionId) : undefined,
+      ),
+    );
+}
+
+/** Returns the new count, or undefined when the session has ended. */
+export async function incrementFailedPasswordCount(
+  transaction: Transaction,
+  sessionId: string,
+): Promise<number | undefined> {
+  const [row] = await transaction
+    .update(sessions)
+    .set({ failedPasswordCount: sql`${sessions.failedPasswordCount} + 1` })
+    .where(eq(sessions.id, sessionId))
+    .returning({ count: sessions.failedPasswordCount });
+  return row?.count;
+}
+
+export async function hasSession(executor: QueryExecutor, id: string): Promise<boolean> {
+  return (await executor.$count(sessions, eq(sessions.id, id))) > 0;
+}
+
+/** Returns null for an agent who has never accepted an invite. */
+export async function findPasswordHash(
+  executor: QueryExecutor,
+  agentId: string,
+): Promise<string | null> {
+  const [row] = await executor
+    .select({ passwordHash: authUsers.passwordHash })
+    .from(agents)
+    .innerJoin(authUsers, eq(authUsers.id, agents.authUserId))
+    .where(eq(agents.id, agentId));
+  return row?.passwordHash ?? null;
 }
 
 export async function findActiveAccount(

@@ -1,16 +1,65 @@
-import { agentSchema } from '@openside/domain';
+import { agentSchema, agentUpdateSchema, deactivationSchema } from '@openside/domain';
 
-import { listRecords } from '../../db/records';
+import { getRecord, listRecords } from '../../db/records';
 import type { ApiPlugin } from '../../dependencies';
-import { createPageSchema, pageQuerySchema } from '../../lib/record-schemas';
+import {
+  createPageSchema,
+  idParamsSchema,
+  noContentResponse,
+  pageQuerySchema,
+} from '../../lib/record-schemas';
+import { ADMIN_ACCESS } from '../../plugins/access-control';
+import { deactivateAgent, reactivateAgent, revokeInvite, updateAgent } from './agent-service';
+import { appLinkRoutes } from './app-link-routes';
 import { inviteRoutes } from './invite-routes';
 
+const agentRouteSchema = { params: idParamsSchema, response: { 200: agentSchema } };
+
 export const teamRoutes: ApiPlugin = async (app, dependencies) => {
+  const { reader, runWriteTransaction } = dependencies.database;
+  await app.register(appLinkRoutes, dependencies);
   await app.register(inviteRoutes, dependencies);
 
   app.get(
     '/agents',
     { schema: { querystring: pageQuerySchema, response: { 200: createPageSchema(agentSchema) } } },
-    ({ query }) => listRecords(dependencies.database.reader, 'agents', query),
+    ({ query }) => listRecords(reader, 'agents', query),
+  );
+
+  app.get('/agents/:id', { schema: agentRouteSchema }, ({ params }) =>
+    getRecord(reader, 'agents', params.id),
+  );
+
+  app.put(
+    '/agents/:id',
+    { schema: { ...agentRouteSchema, body: agentUpdateSchema } },
+    ({ params, body, session }) =>
+      runWriteTransaction((transaction) =>
+        updateAgent(transaction, session.agent.id, params.id, body),
+      ),
+  );
+
+  app.post(
+    '/agents/:id/deactivate',
+    { config: ADMIN_ACCESS, schema: { ...agentRouteSchema, body: deactivationSchema.nullish() } },
+    ({ params, body, session }) =>
+      runWriteTransaction((transaction) =>
+        deactivateAgent(transaction, params.id, body?.successorAgentId ?? session.agent.id),
+      ),
+  );
+
+  app.post(
+    '/agents/:id/reactivate',
+    { config: ADMIN_ACCESS, schema: agentRouteSchema },
+    ({ params }) => runWriteTransaction((transaction) => reactivateAgent(transaction, params.id)),
+  );
+
+  app.delete(
+    '/agents/:id/invite',
+    { config: ADMIN_ACCESS, schema: { params: idParamsSchema, response: noContentResponse } },
+    async ({ params }, reply) => {
+      await runWriteTransaction((transaction) => revokeInvite(transaction, params.id));
+      return reply.code(204).send();
+    },
   );
 };

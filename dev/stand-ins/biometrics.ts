@@ -7,5 +7,6 @@ function getBiometricsMode(): string | null {
 /** Succeeds by default. `?biometrics=failure` fails; `?biometrics=none` has nothing enrolled. */
 export const previewBiometrics: Biometrics = {
   isEnrolled: async () => getBiometricsMode() !== 'none',
+  getMethodName: async () => 'Face ID',
   authenticateUser: async () => (getBiometricsMode() === 'failure' ? 'failure' : 'success'),
 };

@@ -2,9 +2,8 @@ import type { Agent } from '@openside/domain';
 import { useStore } from 'zustand';
 
 import type { Appearance } from '@/stores/create-stores';
-import { formatCount } from '@/utils/format';
 
-import { useSyncStatus } from '../sync/use-sync-status';
+import { useSignOutConfirmation } from '../auth/use-sign-out-confirmation';
 import { useCurrentAgent } from '../use-current-agent';
 import { useServices } from '../use-services';
 
@@ -19,20 +18,11 @@ interface SettingsScreenState {
 
 export function useSettingsScreen(): SettingsScreenState {
   const { adapters, appearance, feedback, session, stores } = useServices();
-  const { pendingCount, rejectedCount } = useSyncStatus();
-  const unsyncedCount = pendingCount + rejectedCount;
+  const confirmation = useSignOutConfirmation();
 
   async function handleSignOut(): Promise<void> {
-    const isConfirmed =
-      unsyncedCount === 0 ||
-      (await feedback.requestConfirmation({
-        title: `Sign out with ${formatCount(unsyncedCount, 'edit')} not synced?`,
-        message: 'Unsynced edits stay on this device until you sign in here again.',
-        confirmLabel: 'Sign out anyway',
-        cancelLabel: 'Stay signed in',
-        isDestructive: true,
-      }));
-    if (isConfirmed) await session.endSession('requested');
+    if (confirmation && !(await feedback.requestConfirmation(confirmation))) return;
+    await session.endSession('requested');
   }
 
   return {

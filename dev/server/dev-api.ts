@@ -1,16 +1,37 @@
 import { fileURLToPath } from 'node:url';
 
 import cors from '@fastify/cors';
+import type { FastifyInstance } from 'fastify';
 
 import { createApp } from '../../apps/api/src/app';
 import { parseConfig } from '../../apps/api/src/config';
+import { findRecords } from '../../apps/api/src/db/records';
 import { openDependencies } from '../../apps/api/src/dependencies';
 import { DEVICE_HOST, LOOPBACK_HOST, PORTS } from './addresses';
 import { DEMO_AGENCY_NAME } from './demo/logins';
 import { seedDemoAgency } from './demo/seed-agency';
+import { seedDocuments } from './demo/seed-documents';
 import { ensureDatabase } from './postgres';
 
 const DATABASE_NAME = process.env.DEV_DATABASE_NAME ?? 'openside_dev';
+const PREVIEW_ORIGINS = ['localhost', LOOPBACK_HOST].map(
+  (host) => `http://${host}:${PORTS.preview}`,
+);
+
+/** Lets the preview call the API, and show the document viewer in an iframe. */
+async function allowPreviewAccess(app: FastifyInstance): Promise<void> {
+  await app.register(cors, { origin: PREVIEW_ORIGINS, methods: ['GET', 'POST', 'PUT', 'DELETE'] });
+  app.addHook('onSend', (request, reply, _payload, done) => {
+    if (request.routeOptions.url === '/document-links/:token/viewer') {
+      const policy = String(reply.getHeader('Content-Security-Policy')).replace(
+        "frame-ancestors 'none'",
+        `frame-ancestors ${PREVIEW_ORIGINS.join(' ')}`,
+      );
+      void reply.header('Content-Security-Policy', policy);
+    }
+    done();
+  });
+}
 
 /** Starts the API with the demo agency and access for the preview. Returns its stop function. */
 export async function startDevApi(): Promise<() => Promise<void>> {
@@ -28,14 +49,11 @@ export async function startDevApi(): Promise<() => Promise<void>> {
     ...config,
     PUBLIC_URL: `http://${DEVICE_HOST}:${PORTS.api}`,
   });
+  const isEmpty = (await findRecords(dependencies.database.reader, 'agents')).length === 0;
   await seedDemoAgency(dependencies);
+  if (isEmpty) await seedDocuments(dependencies);
 
-  const app = await createApp(dependencies, async (instance) => {
-    await instance.register(cors, {
-      origin: [`http://localhost:${PORTS.preview}`, `http://${LOOPBACK_HOST}:${PORTS.preview}`],
-      methods: ['GET', 'POST', 'PUT', 'DELETE'],
-    });
-  });
+  const app = await createApp(dependencies, allowPreviewAccess);
   await app.listen({
     host: DEVICE_HOST === LOOPBACK_HOST ? LOOPBACK_HOST : '0.0.0.0',
     port: PORTS.api,

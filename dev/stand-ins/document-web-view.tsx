@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { DocumentWebViewProps } from '@/platform/document-web-view';
 
-export function PreviewDocumentWebView({ url }: DocumentWebViewProps): ReactElement {
-  return <iframe title="Document" src={url} style={{ flex: 1, border: 0 }} />;
+/** A cross-origin iframe reports no HTTP status, so a failure shows only inside the page. */
+export function PreviewDocumentWebView({ url, onLoad }: DocumentWebViewProps): ReactElement {
+  return <iframe title="Document" src={url} style={{ flex: 1, border: 0 }} onLoad={onLoad} />;
 }

@@ -4,6 +4,8 @@ import type { Readable } from 'node:stream';
 
 import { fileTypeFromFile } from 'file-type';
 
+export type FileContent = AsyncIterable<Buffer> | Buffer;
+
 export interface FileProperties {
   /** Detected from the content; `application/octet-stream` when it has no known signature. */
   mimeType: string;
@@ -15,7 +17,7 @@ export interface DocumentStorage {
   /** Rejects unless the directory is readable and writable. */
   checkAccess(): Promise<void>;
   /** Resolves once the new file is flushed to disk. A rejection can leave a partial file. */
-  writeFile(storagePath: string, content: AsyncIterable<Buffer> | Buffer): Promise<FileProperties>;
+  writeFile(storagePath: string, content: FileContent): Promise<FileProperties>;
   /** Rejects before any byte is read when the file cannot be opened. */
   openFile(storagePath: string): Promise<Readable>;
   /** Does nothing when the file does not exist. */

@@ -9,7 +9,7 @@ import {
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import type { FileProperties } from '../../lib/document-storage';
+import type { FileContent, FileProperties } from '../../lib/document-storage';
 import { createFieldError, createValidationError, ProblemError } from '../../lib/problem-error';
 
 const PART_LIMITS = { files: 1, fileSize: MAX_DOCUMENT_BYTES, fields: 20, fieldSize: 4096 };
@@ -22,11 +22,11 @@ const uploadFieldsSchema = z.object({
 });
 
 export interface ReceivedUpload extends FileProperties {
-  id: string | undefined;
+  id?: string;
   title: string;
 }
 
-export type ContentWriter = (content: AsyncIterable<Buffer>) => Promise<FileProperties>;
+export type ContentWriter = (content: FileContent) => Promise<FileProperties>;
 
 function createTooLargeError(): ProblemError {
   return new ProblemError('PAYLOAD_TOO_LARGE', `file exceeds ${MAX_DOCUMENT_BYTES} bytes`);

@@ -1,0 +1,6 @@
+import { createGroupSelector } from './indexes';
+
+export const selectDocumentsByClientId = createGroupSelector(
+  'documents',
+  (document) => document.clientId,
+);

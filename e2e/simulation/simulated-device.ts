@@ -55,10 +55,12 @@ export async function createSimulatedDevice(apiBaseUrl, { sessionToken, agent })
     network,
     storage: adapters.keyValueStorage,
     appProcess: undefined,
-    getQueue: () => device.appProcess.services.stores.queue.getState(),
-    getReplica: () => device.appProcess.services.stores.records.getState().replica,
-    runOperation: (operation) =>
-      device.appProcess.awaitOperation(operation(device.appProcess.services)),
+    get services() {
+      return device.appProcess.services;
+    },
+    getQueue: () => device.services.stores.queue.getState(),
+    getReplica: () => device.services.stores.records.getState().replica,
+    runOperation: (operation) => device.appProcess.awaitOperation(operation(device.services)),
     signIn: () =>
       device.runOperation(({ session }) => session.beginSession({ sessionToken, agent })),
     syncAndReplay: () =>
@@ -69,7 +71,7 @@ export async function createSimulatedDevice(apiBaseUrl, { sessionToken, agent })
     async restartProcess() {
       device.appProcess?.terminate();
       device.appProcess = startProcess(adapters);
-      const { session, stores } = device.appProcess.services;
+      const { session, stores } = device.services;
       await session.restoreSession();
       if (!stores.session.getState().session) await device.signIn();
     },

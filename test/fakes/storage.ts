@@ -4,6 +4,7 @@ export function createFakeKeyValueStorage() {
   const values = new Map();
   const storage = {
     values,
+    writtenKeys: [],
     isFull: false,
     async getItem(key) {
       const value = values.get(key) ?? null;
@@ -15,6 +16,7 @@ export function createFakeKeyValueStorage() {
     async setItem(key, value) {
       if (storage.isFull) throw new Error('Database or disk is full');
       values.set(key, value);
+      storage.writtenKeys.push(key);
     },
     removeItem: async (key) => void values.delete(key),
     getAllKeys: async () => [...values.keys()],

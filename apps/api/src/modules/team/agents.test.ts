@@ -3,6 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import { beforeEach, test } from 'node:test';
 
 import { TEST_PASSWORD } from '../../../test/constants';
+import { createLinkedDocument } from '../../../test/document-uploads';
 import { requestResetCode } from '../../../test/reset-code';
 import { setUpTestServer } from '../../../test/test-server';
 
@@ -141,6 +142,22 @@ test('a successor must be another active agent', async () => {
     assert.equal(body.fieldErrors[0].path, 'successorAgentId');
   }
   assert.equal((await colleague.get('/agents')).status, 200);
+});
+
+test('deactivation ends the club links of the agent', async () => {
+  const list = await admin.createList();
+  await admin.post(`/lists/${list.id}/entries`, { clientIds: [(await admin.createClient()).id] });
+  const { body: link } = await colleague.post(`/lists/${list.id}/links`);
+  await deactivateAgent(colleague);
+  await reactivateAgent(colleague);
+  assert.equal((await fetch(link.url)).status, 410);
+});
+
+test('deactivation ends the document links of the agent', async () => {
+  const { agent, link } = await createLinkedDocument(server);
+  await deactivateAgent(agent);
+  await reactivateAgent(agent);
+  assert.equal((await fetch(link.url)).status, 410);
 });
 
 test('deactivation ends the invites from the agent', async () => {

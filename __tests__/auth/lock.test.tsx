@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { TEST_PASSWORD } from '@/apps/api/test/constants';
@@ -146,6 +146,21 @@ describe('content under the lock', () => {
 
     await unlockApp(device);
     expect(screen.getByText('Discard changes?')).toBeVisible();
+  });
+
+  test('a notification tap waits for the unlock', async () => {
+    const agent = await api.createAgent();
+    await agent.createPermit();
+    const device = await launchApp(api, agent);
+    const { notifications } = device;
+    await waitFor(() => expect(notifications.getPendingNotifications()).toHaveLength(1));
+    await lockApp(device);
+
+    act(() => notifications.tapNotification(notifications.getPendingNotifications()[0]));
+    expect(screen.queryAllByText('Eligibility', { includeHiddenElements: true }).length).toBe(0);
+
+    await unlockApp(device);
+    expect(await screen.findByRole('tab', { name: 'Eligibility' })).toBeSelected();
   });
 
   test('a sheet is hidden while locked', async () => {

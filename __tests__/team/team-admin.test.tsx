@@ -138,13 +138,13 @@ describe('agents', () => {
     await admin.createContract({ clientId: (await colleague.createClient()).id });
     const device = await launchApp(api, colleague);
     await waitFor(() => expect(getCacheKeys(device)).not.toEqual([]));
-    //REMINDERS_BEFORE
+    await waitFor(() => expect(device.notifications.getPendingNotifications()).toHaveLength(1));
 
     await admin.post(`/agents/${colleague.agent.id}/deactivate`);
 
     expect(await screen.findByText('You were signed out')).toBeVisible();
     await waitFor(() => expect(getCacheKeys(device)).toEqual([]));
-    //REMINDERS_AFTER
+    await waitFor(() => expect(device.notifications.getPendingNotifications()).toEqual([]));
     expect(device.secureStorage.values.size).toBe(0);
   });
 });

@@ -15,7 +15,7 @@ interface ClubCardProps {
 }
 
 export function ClubCard({ summary: { club, competition }, onPress }: ClubCardProps): ReactElement {
-  const contact = joinDetails(club.contactName, club.contactEmail, club.contactPhone);
+  const contact = club.contactName ?? club.contactEmail ?? club.contactPhone;
   return (
     <PressableCard onPress={() => onPress(club.id)}>
       <Row gap="md">
@@ -27,7 +27,7 @@ export function ClubCard({ summary: { club, competition }, onPress }: ClubCardPr
           <Text variant="subtitle" color="textSecondary" numberOfLines={1}>
             {joinDetails(competition?.name, getCountryName(club.country))}
           </Text>
-          {contact !== '' && (
+          {contact !== null && (
             <Text variant="subtitle" color="textSecondary" numberOfLines={1}>
               {contact}
             </Text>

@@ -2,6 +2,7 @@ import { type LockState, MAX_FAILED_UNLOCK_COUNT, passwordCheckSchema } from '@o
 import { BackHandler } from 'react-native';
 import { useStore } from 'zustand';
 
+import { assignErrorToField } from '@/services/auth/field-errors';
 import type { Confirmation } from '@/stores/feedback-store';
 
 import { useBackButton } from '../use-back-button';
@@ -31,7 +32,8 @@ export function useLockScreen(): LockScreenState {
   const passwordForm = useAuthForm({
     schema: passwordCheckSchema,
     initialValues: { password: '' },
-    submitValues: ({ password }) => lock.unlockWithPassword(password),
+    submitValues: async ({ password }) =>
+      assignErrorToField(await lock.unlockWithPassword(password), 'WRONG_PASSWORD', 'password'),
   });
   // Otherwise the back button would pop the screens under the lock.
   useBackButton(() => BackHandler.exitApp());

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { CompetitionSummary } from '@/stores/selectors/team';
+import type { CompetitionSummary } from '@/stores/selectors/competitions';
 
 import { useReplica } from '../use-replica';
 import { useCompetitionSummaries } from './use-competition-summaries';

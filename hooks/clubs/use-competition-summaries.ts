@@ -1,4 +1,7 @@
-import { type CompetitionSummary, selectCompetitionSummaries } from '@/stores/selectors/team';
+import {
+  type CompetitionSummary,
+  selectCompetitionSummaries,
+} from '@/stores/selectors/competitions';
 
 import { useReplica } from '../use-replica';
 

@@ -38,7 +38,7 @@ export function InviteScreen({ token }: { token: string }): ReactElement {
           icon="alert-circle"
           tone="error"
           title="Invitation no longer valid"
-          message="It has expired or has already been used. Ask your admin for a new one."
+          message="It has expired or has already been used. If you have set a password, sign in. Otherwise ask your admin for a new one."
         >
           <Button label="Continue" onPress={handleClose} />
         </AuthPage>

@@ -9,7 +9,7 @@ import type {
 
 import type { ApiResult } from '../api-result';
 import type { CoreServices } from '../core-services';
-import { storePasswordVerifier } from './password-verifier';
+import { erasePasswordVerifier, storePasswordVerifier } from './password-verifier';
 
 export interface AuthService {
   signIn(credentials: Credentials): Promise<ApiResult<Session>>;
@@ -49,7 +49,11 @@ export function createAuthService(core: CoreServices): AuthService {
     resetPassword: (reset) => requestSession('/auth/password-reset/confirm', reset),
     async changePassword(data) {
       const result = await http.sendRequest({ method: 'POST', url: '/auth/change-password', data });
-      if (result.ok) void storePasswordVerifier(core, data.newPassword);
+      if (result.ok) {
+        // The app may be closed before the new verifier is ready; the old password must not unlock.
+        await erasePasswordVerifier(core);
+        void storePasswordVerifier(core, data.newPassword);
+      }
       return result;
     },
   };

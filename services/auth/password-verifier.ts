@@ -38,6 +38,13 @@ export async function storePasswordVerifier(
   );
 }
 
+export async function erasePasswordVerifier({ adapters, stores }: ServiceContext): Promise<void> {
+  await reportStorageWrite(
+    stores,
+    adapters.secureStorage.removeItem(SECURE_STORAGE_KEYS.passwordVerifier),
+  );
+}
+
 /** Checks `password` on the server or, when the server cannot answer, against the stored verifier. */
 export async function checkPassword(
   context: ServiceContext,

@@ -2,8 +2,6 @@ import {
   type Agent,
   type AgentStatus,
   compareStrings,
-  type Competition,
-  groupItems,
   type Replica,
   toCompactKey,
 } from '@openside/domain';
@@ -12,12 +10,6 @@ import { createSelector } from 'reselect';
 import { getAgentLabel } from '@/utils/agent-labels';
 
 const STATUS_SORT_ORDER: Record<AgentStatus, number> = { active: 0, invited: 1, deactivated: 2 };
-
-export interface CompetitionSummary {
-  competition: Competition;
-  clubCount: number;
-  searchKey: string;
-}
 
 /** Every agent, sorted by status and then by name. */
 export const selectSortedAgents = createSelector(
@@ -39,22 +31,5 @@ export const selectClientCountsByOwnerId = createSelector(
       if (!archived) counts.set(ownerAgentId, (counts.get(ownerAgentId) ?? 0) + 1);
     }
     return counts;
-  },
-);
-
-/** Every competition, sorted by level and then by name. */
-export const selectCompetitionSummaries = createSelector(
-  [(replica: Replica) => replica.competitions, (replica: Replica) => replica.clubs],
-  (competitions, clubs): CompetitionSummary[] => {
-    const clubsByCompetitionId = groupItems(clubs.values(), (club) => club.competitionId);
-    return Array.from(competitions.values(), (competition) => ({
-      competition,
-      clubCount: clubsByCompetitionId.get(competition.id)?.length ?? 0,
-      searchKey: toCompactKey(competition.name),
-    })).sort(
-      (left, right) =>
-        left.competition.level - right.competition.level ||
-        compareStrings(left.searchKey, right.searchKey),
-    );
   },
 );

@@ -57,12 +57,12 @@ export function ReminderSettings(): ReactElement {
         <SettingsRow
           icon="time"
           title="Reminder time"
-          subtitle="They arrive around this time"
+          subtitle="Approximate, local time"
           trailing={<Text color="textSecondary">{settings.reminderTime}</Text>}
           onPress={timePrompt.handleOpen}
         />
         <SettingsRow
-          icon="people"
+          icon="funnel"
           title="Remind me about"
           trailing={<Text color="textSecondary">{SCOPE_LABELS[settings.clientScope]}</Text>}
           onPress={scopeSheet.handleOpen}

@@ -7,6 +7,7 @@ import {
 } from '@openside/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/feedback/banner';
 import { Avatar } from '@/components/primitives/avatar';
@@ -15,6 +16,7 @@ import { Card } from '@/components/primitives/card';
 import { ListRow } from '@/components/primitives/list-row';
 import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
+import { SPACING } from '@/constants/theme';
 import { useListActions } from '@/hooks/lists/use-list-actions';
 import { useRecord } from '@/hooks/use-replica';
 
@@ -34,19 +36,21 @@ export function ListStatusCard({ list }: { list: ClubList }): ReactElement {
         <Text variant="title" selectable>
           {list.name}
         </Text>
-        <ListRow
-          title={clubName}
-          subtitle={
-            opportunity
-              ? `Opportunity: ${getPositionLabel(opportunity.position)}`
-              : 'No opportunity linked, so the club can view but not answer'
-          }
-          leading={<Avatar name={clubName} />}
-          onPress={
-            opportunity &&
-            (() => navigation.navigate('OpportunityDetail', { opportunityId: opportunity.id }))
-          }
-        />
+        <Column style={styles.clubRow}>
+          <ListRow
+            title={clubName}
+            subtitle={
+              opportunity
+                ? `Opportunity: ${getPositionLabel(opportunity.position)}`
+                : 'No opportunity linked, so the club can view but not answer'
+            }
+            leading={<Avatar name={clubName} />}
+            onPress={
+              opportunity &&
+              (() => navigation.navigate('OpportunityDetail', { opportunityId: opportunity.id }))
+            }
+          />
+        </Column>
       </Column>
       <ListStatusStepper list={list} />
       {laterStatuses.length > 0 && (
@@ -75,3 +79,8 @@ export function ListStatusCard({ list }: { list: ClubList }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Cancels the row's own padding, so that it aligns with the card's content.
+  clubRow: { marginHorizontal: -SPACING.md },
+});

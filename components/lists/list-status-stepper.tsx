@@ -31,9 +31,10 @@ export function ListStatusStepper({ list }: { list: ClubList }): ReactElement {
       align="flex-start"
     >
       {LIST_STATUSES.map((status, index) => {
-        const isReached = index <= currentIndex;
-        const color = isReached ? 'textPrimary' : 'textSecondary';
         const timestamp = timestamps[status];
+        // A null timestamp on an earlier step means that the list skipped it.
+        const isReached = index <= currentIndex && timestamp !== null;
+        const color = isReached ? 'textPrimary' : 'textSecondary';
         return (
           <Column key={status} fill>
             <Row gap="xs">

@@ -109,6 +109,6 @@ export function ListedPlayerRow({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', marginBottom: SPACING.sm, padding: 0, paddingLeft: SPACING.md },
+  card: { flexDirection: 'row', marginBottom: SPACING.sm, padding: 0 },
   rank: { minWidth: SPACING.lg },
 });

@@ -30,20 +30,22 @@ export function OpportunitySummaryCard({
 
   return (
     <Card>
-      <Row gap="md" align="flex-start">
-        <Column fill gap="xs">
-          <Text variant="detailName" selectable>
-            {getPositionLabel(opportunity.position)}
-          </Text>
-          <Text variant="subtitle" color="textSecondary">
-            {joinDetails(club.name, competition?.name)}
-          </Text>
-          <Row>
-            <Badge label={formatLevelRange(opportunity)} />
-          </Row>
-        </Column>
-        <OpportunityDeadline opportunity={opportunity} />
-      </Row>
+      <Column gap="xs">
+        <Text variant="detailName" selectable>
+          {getPositionLabel(opportunity.position)}
+        </Text>
+        <Row gap="md" align="flex-start">
+          <Column fill gap="xs">
+            <Text variant="subtitle" color="textSecondary">
+              {joinDetails(club.name, competition?.name)}
+            </Text>
+            <Row>
+              <Badge label={formatLevelRange(opportunity)} />
+            </Row>
+          </Column>
+          <OpportunityDeadline opportunity={opportunity} />
+        </Row>
+      </Column>
       {opportunity.requirements !== '' && (
         <FieldFrame label="Requirements">
           <Text selectable>{opportunity.requirements}</Text>

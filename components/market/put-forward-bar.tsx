@@ -55,7 +55,7 @@ export function PutForwardBar({ opportunity }: { opportunity: Opportunity }): Re
         <Button
           label="Put forward"
           aria-label="Put forward another player"
-          icon="person-add-outline"
+
           variant="secondary"
           fill
           requiresConnection
@@ -63,7 +63,7 @@ export function PutForwardBar({ opportunity }: { opportunity: Opportunity }): Re
         />
         <Button
           label="Build a list"
-          icon="list-outline"
+
           fill
           requiresConnection
           onPress={() => navigation.navigate('ListEditor', { opportunityId: opportunity.id })}

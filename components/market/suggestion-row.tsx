@@ -31,7 +31,7 @@ export function SuggestionRow({ summary, opportunity }: SuggestionRowProps): Rea
   const { client, name, level, contractEnd } = summary;
 
   return (
-    <Row>
+    <Row gap="none" style={styles.row}>
       <Column fill>
         <ListRow
           title={name}
@@ -66,5 +66,6 @@ export function SuggestionRow({ summary, opportunity }: SuggestionRowProps): Rea
 }
 
 const styles = StyleSheet.create({
+  row: { paddingRight: SPACING.md },
   tags: { paddingTop: SPACING.xs },
 });

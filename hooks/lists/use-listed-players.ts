@@ -49,7 +49,8 @@ export function useListedPlayers(listId: string): ListedPlayers {
         feedback.showToast({
           tone: 'success',
           message: `${name} removed`,
-          action: { label: 'Undo', onPress: undoRemoval },
+          // An archived client cannot be added back.
+          action: client.archived ? undefined : { label: 'Undo', onPress: undoRemoval },
         }),
     );
   }

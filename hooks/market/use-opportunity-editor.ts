@@ -1,5 +1,6 @@
 import { getDefaultLevelRange, opportunityInputSchema } from '@openside/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
 
 import type { StackParamList } from '@/navigation/param-lists';
 import { selectClubSummaries } from '@/stores/selectors/clubs';
@@ -36,7 +37,10 @@ export function useOpportunityEditor({
     },
   });
 
+  const currentClubId = useWatch({ control: editor.form.control, name: 'clubId' });
+
   function handleSelectClub(clubId: string): void {
+    if (clubId === currentClubId) return;
     const clubLevel = clubSummaries.find(({ club }) => club.id === clubId)?.competition?.level;
     const { minLevel, maxLevel } = getDefaultLevelRange(clubLevel);
     editor.form.setValue('minLevel', minLevel);

@@ -126,7 +126,7 @@ h2 {
 }
 
 .career tr > :first-child {
-  width: calc(25% + 0.25rem);
+  width: 25.6%;
   padding-right: 1rem;
   color: var(--text-secondary);
   white-space: nowrap;

@@ -83,6 +83,18 @@ test('a multi-page PDF renders its first and last page under the CSP', async () 
   assert.deepEqual(await page.evaluate('violations'), []);
 });
 
+test('the CSP lets the pdf.js worker load its decoder for scanned pages', async () => {
+  const page = await openViewer(PDF_BYTES);
+  await waitForDrawnText(page, 1);
+  const [worker] = page.workers();
+
+  const decoder = await worker.evaluate(
+    `WebAssembly.compileStreaming(fetch('/pdfjs/wasm/jbig2.wasm')).then(String)`,
+  );
+
+  assert.equal(decoder, '[object WebAssembly.Module]');
+});
+
 test('distant pages are not drawn', async () => {
   const page = await openViewer(LONG_PDF_BYTES);
   await waitForDrawnText(page, 1);

@@ -41,6 +41,15 @@ test('the server clock alone expires the link', async () => {
   expect(await screen.findByText('Link expired – reopen')).toBeOnTheScreen();
 });
 
+test('a document left open in the background has expired after unlock', async () => {
+  device.appState.setState('background');
+  device.clock.advanceTime(FIVE_MINUTES_MS);
+  device.appState.setState('active');
+
+  expect(await screen.findByText('Link expired – reopen')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Loaded /, { includeHiddenElements: true })).toBeNull();
+});
+
 test('the WebView is given the bytes on iOS, and only the viewer page on Android', async () => {
   const expectedType = { ios: 'application/pdf', android: 'text/html' }[Platform.OS];
   expect(await findLoadedDocument()).toHaveTextContent(`Loaded ${expectedType}`);

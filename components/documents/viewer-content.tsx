@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState, ErrorState } from '@/components/feedback/empty-state';
 import { Button } from '@/components/primitives/button';
+import { Divider } from '@/components/primitives/list-row';
 import { Column } from '@/components/primitives/stack';
 import { type DocumentViewerModel, getWebViewUrl } from '@/hooks/documents/use-document-viewer';
 import { useAdapters } from '@/hooks/use-services';
@@ -30,6 +31,7 @@ function DocumentFrame(props: Omit<DocumentWebViewProps, 'onLoad'>): ReactElemen
 
   return (
     <Column fill style={{ paddingBottom: bottom }}>
+      <Divider />
       <DocumentWebView {...props} onLoad={() => setIsLoaded(true)} />
       {!isLoaded && <LoadingIndicator />}
     </Column>
@@ -65,7 +67,7 @@ export function ViewerContent({ viewer }: ViewerContentProps): ReactElement {
           icon="time-outline"
           tone="warning"
           title={state.message}
-          message="To keep documents private, a link works for 5 minutes."
+          message="A link works for 5 minutes, so that your clients’ documents stay private."
         >
           <Button label="Reopen" requiresConnection onPress={handleReopen} />
         </EmptyState>

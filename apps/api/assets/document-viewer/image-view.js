@@ -7,8 +7,8 @@ export async function showImage(content, viewport) {
   // `image.decode()` rejects very large photos that the element can still display.
   await new Promise((resolve, reject) => {
     image.onload = resolve;
-    image.onerror = () => reject(new Error(`content cannot be decoded as ${content.type}`));
-    image.src = URL.createObjectURL(content);
+    image.onerror = () => reject(new Error('content cannot be decoded as an image'));
+    image.src = URL.createObjectURL(new Blob([content]));
   });
   viewport.append(image);
 

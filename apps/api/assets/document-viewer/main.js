@@ -15,7 +15,7 @@ function showNotice(title, message) {
 /** Downloads the whole file, so that no later request outlives the link. Null after a failure. */
 async function fetchContent() {
   const response = await fetch('content', { cache: 'no-store' }).catch(() => null);
-  const content = response?.ok ? await response.blob().catch(() => null) : null;
+  const content = response?.ok ? await response.arrayBuffer().catch(() => null) : null;
   if (content) return content;
 
   const isExpired = response?.status === 410;

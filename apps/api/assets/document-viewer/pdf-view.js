@@ -33,10 +33,10 @@ function requestPassword(wasIncorrect) {
   });
 }
 
-async function loadPdf(pdfjs, content) {
+function loadPdf(pdfjs, content) {
   pdfjs.GlobalWorkerOptions.workerSrc = `${PDFJS_URL}/legacy/build/pdf.worker.min.mjs`;
   const loadingTask = pdfjs.getDocument({
-    data: await content.arrayBuffer(),
+    data: content,
     cMapUrl: `${PDFJS_URL}/cmaps/`,
     iccUrl: `${PDFJS_URL}/iccs/`,
     standardFontDataUrl: `${PDFJS_URL}/standard_fonts/`,

@@ -5,7 +5,6 @@ import { beforeEach, test } from 'node:test';
 import { createLinkedDocument, PDF_BYTES } from '../../../test/document-uploads';
 import { setUpTestServer } from '../../../test/test-server';
 import { createApp } from '../../app';
-import { updateRecord } from '../../db/records';
 import { openDependencies } from '../../dependencies';
 
 const LIFETIME_MS = 300_000;
@@ -51,9 +50,7 @@ test('sign-out ends a link', async () => {
 });
 
 test('deactivation ends a link', async () => {
-  await server.database.runWriteTransaction((transaction) =>
-    updateRecord(transaction, 'agents', agent.agent.id, { status: 'deactivated' }),
-  );
+  await (await server.createAdmin()).post(`/agents/${agent.agent.id}/deactivate`, {});
   assert.deepEqual(await fetchStatuses(link), [410, 410]);
 });
 

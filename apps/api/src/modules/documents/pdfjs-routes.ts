@@ -7,6 +7,7 @@ import { z } from 'zod';
 
 import type { ApiPlugin } from '../../dependencies';
 import { UNLIMITED_PUBLIC_ACCESS } from '../../plugins/access-control';
+import { VIEWER_POLICY } from './security-policies';
 
 const PDFJS_DIRECTORY = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
 const SERVED_PATH_PATTERN =
@@ -28,6 +29,8 @@ export const pdfjsAssetRoutes: ApiPlugin = async (app) => {
       compress: { zlibOptions: { level: constants.Z_BEST_SPEED } },
       schema: { hide: true, params: z.object({ '*': z.string() }) },
     },
-    ({ params }, reply) => reply.sendFile(params['*']),
+    // A worker runs under the policy of its script's response, not under that of the page.
+    ({ params }, reply) =>
+      reply.header('Content-Security-Policy', VIEWER_POLICY).sendFile(params['*']),
   );
 };

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   enterText,
@@ -217,4 +217,21 @@ test('Client Overview shows the opportunities and lists in which he was offered'
     /Hooker.*Interested/,
   );
   expect(screen.getByRole('button', { name: 'Summer targets' })).toBeOnTheScreen();
+});
+
+test('scrolling the feed loads an answer that is older than its first page', async () => {
+  await agent.createSubmission({ status: 'interested', clubComment: 'Oldest answer' });
+  await Promise.all(Array.from({ length: 50 }, () => agent.createNote({ body: 'Later note' })));
+  await launchApp(api, agent);
+  const [note] = await screen.findAllByText('Later note');
+
+  fireEvent.scroll(note, {
+    nativeEvent: {
+      contentOffset: { x: 0, y: 4500 },
+      contentSize: { width: 400, height: 5400 },
+      layoutMeasurement: { width: 400, height: 900 },
+    },
+  });
+
+  expect(await screen.findByText('Oldest answer')).toBeOnTheScreen();
 });

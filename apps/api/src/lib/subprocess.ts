@@ -1,13 +1,13 @@
-import { fork } from 'node:child_process';
+import { type ChildProcess, fork } from 'node:child_process';
 
 import pLimit from 'p-limit';
 
 import { ProblemError } from './problem-error';
 
-const MAX_CONCURRENT_SUBPROCESSES = 2;
-
-interface SubprocessLimits {
-  timeoutMs: number;
+interface SubprocessOptions {
+  taskTimeoutMs: number;
+  /** How long the subprocess waits for another task. Starting one takes about a second. */
+  idleTimeoutMs: number;
   maxHeapMegabytes: number;
 }
 
@@ -16,48 +16,73 @@ type TaskMessage<Output> =
   | { problem: Pick<ProblemError, 'code' | 'message' | 'extensions'> }
   | { error: unknown };
 
-/** The subprocess was killed for exceeding `timeoutMs` or `maxHeapMegabytes`. */
+interface SubprocessRunner<Input, Output> {
+  runTask(input: Input): Promise<Output>;
+  stopSubprocess(): void;
+}
+
+/** The subprocess was killed for exceeding `taskTimeoutMs` or `maxHeapMegabytes`. */
 export class SubprocessLimitError extends Error {}
 
+function sendTask<Output>(subprocess: ChildProcess, input: object): Promise<TaskMessage<Output>> {
+  return new Promise((resolve, reject) => {
+    function handleExit(exitCode: number | null, signal: string | null): void {
+      reject(
+        signal
+          ? new SubprocessLimitError(`The subprocess was killed by ${signal}`)
+          : new Error(`The subprocess exited with code ${exitCode}`),
+      );
+    }
+    subprocess.once('exit', handleExit).once('error', reject);
+    subprocess.once('message', (message: TaskMessage<Output>) => {
+      subprocess.off('exit', handleExit).off('error', reject);
+      resolve(message);
+    });
+    subprocess.send(input);
+  });
+}
+
 /**
- * Returns a function that runs the module at `moduleUrl`, which calls `serveTask`, in a new
- * process. CPU-bound work there does not block requests, and its memory is released on exit.
+ * Runs tasks one at a time in the module at `moduleUrl`, which calls `serveTask`. The process starts
+ * on demand, so its CPU-bound work blocks no request and an idle API holds none of its memory.
  */
 export function createSubprocessRunner<Input extends object, Output>(
   moduleUrl: URL,
-  { timeoutMs, maxHeapMegabytes }: SubprocessLimits,
-): (input: Input) => Promise<Output> {
-  const limitConcurrency = pLimit(MAX_CONCURRENT_SUBPROCESSES);
+  { taskTimeoutMs, idleTimeoutMs, maxHeapMegabytes }: SubprocessOptions,
+): SubprocessRunner<Input, Output> {
+  const runSerially = pLimit(1);
+  let subprocess: ChildProcess | undefined;
+  let stopTimer: NodeJS.Timeout | undefined;
 
-  function runSubprocess(input: Input): Promise<TaskMessage<Output>> {
-    return new Promise((resolve, reject) => {
-      const subprocess = fork(moduleUrl, {
-        execArgv: ['--import', 'tsx', `--max-old-space-size=${maxHeapMegabytes}`],
-        serialization: 'advanced',
-        stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-        timeout: timeoutMs,
-      });
-      subprocess.once('message', resolve).once('error', reject);
-      subprocess.once('close', (exitCode, signal) => {
-        reject(
-          signal
-            ? new SubprocessLimitError(`${moduleUrl.pathname} was killed by ${signal}`)
-            : new Error(`${moduleUrl.pathname} exited with code ${exitCode} and no result`),
-        );
-      });
-      // The open channel keeps the subprocess alive until its whole message has arrived.
-      subprocess.once('message', () => subprocess.kill());
-      subprocess.send(input);
-    });
+  function stopSubprocess(): void {
+    clearTimeout(stopTimer);
+    subprocess?.kill();
+    subprocess = undefined;
   }
 
-  return async (input) => {
-    const message = await limitConcurrency(runSubprocess, input);
+  function scheduleStop(delayMs: number): void {
+    clearTimeout(stopTimer);
+    stopTimer = setTimeout(stopSubprocess, delayMs).unref();
+  }
+
+  async function runTask(input: Input): Promise<Output> {
+    if (!subprocess?.connected) {
+      subprocess = fork(moduleUrl, {
+        execArgv: ['--import', 'tsx', `--max-old-space-size=${maxHeapMegabytes}`],
+        serialization: 'advanced',
+      });
+    }
+    scheduleStop(taskTimeoutMs);
+    const message = await sendTask<Output>(subprocess, input).finally(() =>
+      scheduleStop(idleTimeoutMs),
+    );
     if ('output' in message) return message.output;
     if ('error' in message) throw message.error;
     const { code, message: detail, extensions } = message.problem;
     throw new ProblemError(code, detail, extensions);
-  };
+  }
+
+  return { runTask: (input) => runSerially(runTask, input), stopSubprocess };
 }
 
 function toFailureMessage(error: unknown): TaskMessage<never> {
@@ -66,7 +91,7 @@ function toFailureMessage(error: unknown): TaskMessage<never> {
   return { problem: { code: error.code, message: error.message, extensions: error.extensions } };
 }
 
-/** Answers the parent process's input with the outcome of `runTask`. */
+/** Answers each input from the parent process with the outcome of `runTask`. */
 export function serveTask<Input, Output>(runTask: (input: Input) => Promise<Output>): void {
   process.on('message', async (input: Input) => {
     process.send?.(await runTask(input).then((output) => ({ output }), toFailureMessage));

@@ -57,20 +57,20 @@ export function planImport(
     stored.clients.map((client) => [getDuplicateKey(client), null]),
   );
 
-  function resolveClubId(name: string, rowCountry: string | null): string {
+  function resolveClub(name: string, rowCountry: string | null): ClubIdentity {
     const key = toCompactKey(name);
     const namesakes = clubsByKey.get(key) ?? [];
-    if (!rowCountry && namesakes.length === 1 && namesakes[0]) return namesakes[0].id;
+    if (!rowCountry && namesakes.length === 1 && namesakes[0]) return namesakes[0];
 
     plan.needsClubCountry ||= !rowCountry;
     const country = rowCountry ?? defaultClubCountry ?? null;
     const matchingClub = namesakes.find((club) => club.country === country);
-    if (matchingClub) return matchingClub.id;
+    if (matchingClub) return matchingClub;
 
     const newClub = { id: crypto.randomUUID(), name, country };
     clubsByKey.set(key, [...namesakes, newClub]);
     plan.newClubs.push(newClub);
-    return newClub.id;
+    return newClub;
   }
 
   for (const row of clientRows) {
@@ -79,7 +79,11 @@ export function planImport(
     const originalRowNumber = rowNumbersByKey.get(key);
     if (originalRowNumber === undefined) {
       rowNumbersByKey.set(key, rowNumber);
-      plan.newClients.push({ row, clubId: clubName && resolveClubId(clubName, clubCountry) });
+      const club = clubName ? resolveClub(clubName, clubCountry) : null;
+      plan.newClients.push({
+        row: { ...row, clubName: club?.name ?? null },
+        clubId: club?.id ?? null,
+      });
     } else {
       plan.duplicates.push({ rowNumber, name: getClientName(row), birthDate, originalRowNumber });
     }

@@ -26,10 +26,11 @@ function rethrowParseError(error: unknown): never {
 
 export const importRoutes: ApiPlugin = async (app, { database, clock }) => {
   await app.register(multipart);
-  const parseInSubprocess = createSubprocessRunner<ParseRequest, ParsedFile>(
+  const parser = createSubprocessRunner<ParseRequest, ParsedFile>(
     new URL('parse-process.ts', import.meta.url),
-    { timeoutMs: MINUTE_MS, maxHeapMegabytes: 512 },
+    { taskTimeoutMs: MINUTE_MS, idleTimeoutMs: MINUTE_MS / 2, maxHeapMegabytes: 512 },
   );
+  app.addHook('onClose', async () => parser.stopSubprocess());
 
   app.post(
     '/imports',
@@ -37,9 +38,9 @@ export const importRoutes: ApiPlugin = async (app, { database, clock }) => {
     async (request) => {
       const { file: bytes, dryRun, ...options } = request.body;
       const currentYear = new Date(clock.getTimestamp()).getUTCFullYear();
-      const parsedFile = await parseInSubprocess({ bytes, options, currentYear }).catch(
-        rethrowParseError,
-      );
+      const parsedFile = await parser
+        .runTask({ bytes, options, currentYear })
+        .catch(rethrowParseError);
       if (dryRun) return previewImport(database.reader, parsedFile, options);
 
       return database.runWriteTransaction(async (transaction) => {

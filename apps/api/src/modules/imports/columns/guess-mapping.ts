@@ -3,6 +3,7 @@ import {
   IMPORT_FIELDS,
   type ImportField,
   isListField,
+  MAX_IMPORT_COLUMN_COUNT,
   MAX_NAME_LENGTH,
   toSearchTerms,
 } from '@openside/domain';
@@ -22,6 +23,7 @@ function getHeaderKeys(header: string): string[] {
   const words = toSearchTerms(
     header
       .slice(0, MAX_NAME_LENGTH)
+      .normalize('NFKC')
       .replace(/\(.*?\)|\[.*?\]|n°/gi, '')
       .replace(/(\p{Ll})([\p{Lu}\d])/gu, '$1 $2')
       .replace(/['’]/g, ' '),
@@ -51,7 +53,10 @@ const matchFallbackHeader = createHeaderMatcher(FALLBACK_HEADER_ALIASES);
 
 /** Counts the distinct fields that `cells` name. */
 export function countKnownHeaders(cells: Cell[]): number {
-  const fields = cells.map(String).map((text) => matchHeader(text) ?? matchFallbackHeader(text));
+  const fields = cells
+    .slice(0, MAX_IMPORT_COLUMN_COUNT)
+    .map(String)
+    .map((text) => matchHeader(text) ?? matchFallbackHeader(text));
   return new Set(fields.filter(Boolean)).size;
 }
 

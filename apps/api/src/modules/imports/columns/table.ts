@@ -7,7 +7,14 @@ import {
 
 import { createFieldError } from '../../../lib/problem-error';
 import { createFileLimitError, createUnreadableFileError } from '../files/file-errors';
-import { countValues, getCellText, type Sheet, type SheetRow, toSingleLine } from '../files/sheet';
+import {
+  countValues,
+  getCellText,
+  getRowWidth,
+  type Sheet,
+  type SheetRow,
+  toSingleLine,
+} from '../files/sheet';
 import { countKnownHeaders } from './guess-mapping';
 
 export const HEADER_SEARCH_ROW_COUNT = 50;
@@ -53,16 +60,10 @@ function splitHeader(sheet: Sheet): Omit<Table, 'columns'> {
     : { headerRow: rows[startIndex], dataRows: rows.slice(startIndex + 1) };
 }
 
-function assertTableSize(rowCount: number, columnCount: number): void {
-  if (rowCount === 0) {
-    throw createUnreadableFileError(
-      'file has no data rows',
-      'This sheet has no clients below its headings.',
-    );
-  }
+export function assertTableSize(rowCount: number, columnCount: number): void {
   if (rowCount > MAX_IMPORT_ROW_COUNT) {
     throw createFileLimitError(
-      `file has ${rowCount} rows; the limit is ${MAX_IMPORT_ROW_COUNT}`,
+      `file has more than ${MAX_IMPORT_ROW_COUNT} rows`,
       'This file has more than 20,000 rows. Split it into smaller files.',
     );
   }
@@ -91,8 +92,14 @@ export function toDisplayText(text: string): string {
 
 export function findTable(sheet: Sheet): Table {
   const { headerRow, dataRows } = splitHeader(sheet);
+  if (dataRows.length === 0) {
+    throw createUnreadableFileError(
+      'file has no data rows',
+      'This sheet has no clients below its headings.',
+    );
+  }
   const columnCount = sheet.rows.reduce(
-    (count, { cells }) => Math.max(count, cells.findLastIndex((cell) => cell !== '') + 1),
+    (count, { cells }) => Math.max(count, getRowWidth(cells)),
     0,
   );
   assertTableSize(dataRows.length, columnCount);

@@ -10,6 +10,7 @@ const SIGNATURE_LENGTH = 8;
 
 /** Returns the sheets that have values. The content decides the format, not the file name. */
 export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
+  if (bytes.length === 0) return [];
   const fileType = await fileTypeFromBuffer(bytes.subarray(0, SIGNATURE_LENGTH));
   if (fileType?.ext === 'cfb') {
     throw createUnreadableFileError(

@@ -1,18 +1,26 @@
 import { type Unzipped, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
+import { DAY_MS } from '../../../lib/clock';
 import { ProblemError } from '../../../lib/problem-error';
 import {
   createFileLimitError,
   createFileTypeError,
   createUnreadableFileError,
 } from './file-errors';
-import { fillMergedCells, WORKBOOK_PATH } from './merged-cells';
-import { type Cell, createSheet, type Sheet } from './sheet';
+import { type Cell, createSheetRow, type Sheet } from './sheet';
+import {
+  hasUndetected1904Epoch,
+  readSheetMetadata,
+  type SheetMetadata,
+  WORKBOOK_PATH,
+} from './xlsx-metadata';
 
 const MAX_UNPACKED_BYTES = 100 * 1024 * 1024;
 /** A date's serial number is a float, so midnight can be stored as 23:59:59.999. */
 const DATE_ROUNDING_MS = 500;
+const EPOCH_1904_OFFSET_MS = 1462 * DAY_MS;
+const ERROR_CELL = '#ERROR!';
 
 /** Checks the declared sizes first. fflate never allocates more than an entry declares. */
 function unpackArchive(bytes: Buffer): Unzipped {
@@ -29,21 +37,40 @@ function unpackArchive(bytes: Buffer): Unzipped {
   });
 }
 
-function toCell(value: unknown): Cell {
+function toCell(value: unknown, dateOffsetMs: number): Cell {
   if (typeof value === 'number') return value;
   if (!(value instanceof Date)) return String(value ?? '');
-  const date = new Date(value.getTime() + DATE_ROUNDING_MS);
-  return Number.isNaN(date.getTime()) ? '#VALUE!' : date.toISOString().replace(/T.*/, '');
+  const date = new Date(value.getTime() + dateOffsetMs + DATE_ROUNDING_MS);
+  return Number.isNaN(date.getTime()) ? ERROR_CELL : date.toISOString().replace(/T.*/, '');
+}
+
+/** Marks error cells, and copies a value that is merged over several rows into each of them. */
+function applyMetadata(grid: Cell[][], { errorCells, mergedRanges }: SheetMetadata): void {
+  for (const { columnIndex, startRowIndex } of errorCells) {
+    grid[startRowIndex]?.fill(ERROR_CELL, columnIndex, columnIndex + 1);
+  }
+  for (const { columnIndex, startRowIndex, endRowIndex } of mergedRanges) {
+    const value = grid[startRowIndex]?.[columnIndex];
+    if (value === undefined) continue;
+    for (const row of grid.slice(startRowIndex, endRowIndex)) row[columnIndex] = value;
+  }
 }
 
 export async function readXlsxSheets(bytes: Buffer): Promise<Sheet[]> {
   try {
     const archive = unpackArchive(bytes);
     if (!archive[WORKBOOK_PATH]) throw createFileTypeError(`file has no entry ${WORKBOOK_PATH}`);
-    return (await readXlsxFile(bytes)).map(({ sheet, data }, sheetIndex) => {
-      const grid = data.map((row) => row.map(toCell));
-      fillMergedCells(grid, archive, sheetIndex);
-      return createSheet(sheet, grid);
+    const sheetMetadata = readSheetMetadata(archive);
+    const dateOffsetMs = hasUndetected1904Epoch(archive) ? EPOCH_1904_OFFSET_MS : 0;
+    return (await readXlsxFile(bytes)).flatMap(({ sheet, data }, sheetIndex) => {
+      const metadata = sheetMetadata[sheetIndex];
+      if (!metadata) return [];
+      const grid = data.map((row) => row.map((value) => toCell(value, dateOffsetMs)));
+      applyMetadata(grid, metadata);
+      return {
+        name: sheet,
+        rows: grid.flatMap((cells, index) => createSheetRow(cells, index + 1) ?? []),
+      };
     });
   } catch (error) {
     if (error instanceof ProblemError) throw error;

@@ -24,12 +24,15 @@ function normalizeCell(cell: Cell): Cell {
     .trim();
 }
 
-export function createSheet(name: string | null, grid: Cell[][]): Sheet {
-  const rows = grid.flatMap((rawCells, rowIndex) => {
-    const cells = rawCells.map(normalizeCell);
-    return countValues(cells) > 0 ? [{ rowNumber: rowIndex + 1, cells }] : [];
-  });
-  return { name, rows };
+/** Returns undefined for a row without values. */
+export function createSheetRow(rawCells: Cell[], rowNumber: number): SheetRow | undefined {
+  const cells = rawCells.map(normalizeCell);
+  return getRowWidth(cells) > 0 ? { rowNumber, cells } : undefined;
+}
+
+/** Counts the cells up to the last value. */
+export function getRowWidth(cells: Cell[]): number {
+  return cells.findLastIndex((cell) => cell !== '') + 1;
 }
 
 export function countValues(cells: Cell[]): number {

@@ -5,7 +5,7 @@ import { COUNTRY_ALIASES, FIFA_CODES } from './country-aliases';
 import { type ParseResult, rejectValue } from './parse-result';
 
 /** Tried in order on text that is not a country, as names contain commas, "and" and hyphens. */
-const SEPARATORS = [/[;/|+()\n]/, /,/, / (?:and|et|&|-|–) /i];
+const SEPARATORS = [/[;/|+\n]/, /,/, /[()]/, / (?:and|et|&|-|–) /i];
 /** ISO codes that people also type for South Africa, "not available" and "non communiqué". */
 const AMBIGUOUS_CODE = /\b(SA|NA|NC)\b/i;
 

@@ -32,6 +32,7 @@ const MONTH_NAMES = [
 
 const SPREADSHEET_EPOCH = '1899-12-30';
 const TIME_SUFFIX = /(T|,? )\d{1,2}:\d{2}[\d:.]* ?([ap]m|z|utc|[+-][\d:]+)?$/i;
+const AGE_SUFFIX = /\(\d{2}( ans)?\)$/;
 const WEEKDAY_PREFIX = /^([a-z]+day|[a-z]+di|dimanche|mon|tue|wed|thu|fri|sat|sun) /;
 
 // These patterns match the result of `normalizeDate`, whose only separator is a space.
@@ -47,7 +48,7 @@ const YEAR_OR_SEASON = /^(\d{4})(?: (\d{4}|\d{2}))?$/;
 const MONTH_AND_YEAR = /^(\d{1,2}|[a-z]+) (\d{4})$/;
 
 function normalizeDate(text: string): string {
-  return toSearchKey(text.replace(TIME_SUFFIX, ''))
+  return toSearchKey(text.replace(TIME_SUFFIX, '').replace(AGE_SUFFIX, ''))
     .replace(WEEKDAY_PREFIX, '')
     .replace(/(\d)(st|nd|rd|th|er)\b( of)?/, '$1');
 }

@@ -29,9 +29,8 @@ function findUpperCaseSurname(words: string[]): { start: number; end: number } |
 /** Returns the range of one word with the particles before it, such as "van der Merwe". */
 function findSurnameByOrder(words: string[], order: NameOrder): { start: number; end: number } {
   const isParticle = words.map((word) => SURNAME_PARTICLE.test(word.toLowerCase()));
-  const leadingSurnameEnd = isParticle.indexOf(false) + 1 || words.length;
-  if (order === 'last_first' || leadingSurnameEnd === words.length) {
-    return { start: 0, end: leadingSurnameEnd };
+  if (order === 'last_first') {
+    return { start: 0, end: isParticle.indexOf(false) + 1 || words.length };
   }
   const particleIndex = isParticle.indexOf(true, 1);
   return { start: particleIndex === -1 ? words.length - 1 : particleIndex, end: words.length };

@@ -8,6 +8,8 @@ const RUGBY_SHIRT_POSITIONS = `LOOSEHEAD_PROP HOOKER TIGHTHEAD_PROP LOCK LOCK FL
 const LIST_ITEM = /\s*"((?:[^"]|"")+)"|[^,;|\n]+/g;
 /** Separators that also occur inside a role, such as "Strength and conditioning". */
 const WEAK_SEPARATOR = /[/+&]| (?:and|or|et|ou|-|–) /i;
+/** "3/4 aile" is a three-quarter back, not the shirt numbers 3 and 4. */
+const THREE_QUARTERS = /\b3\/4\b/g;
 
 function resolveCodes(text: string, sports: Sport[]): string[] {
   const shirtPosition = sports.includes('rugby') && RUGBY_SHIRT_POSITIONS[Number(text) - 1];
@@ -16,7 +18,10 @@ function resolveCodes(text: string, sports: Sport[]): string[] {
 }
 
 function parseListItem(text: string, sports: Sport[]): string[] {
-  const [firstPart = '', ...otherParts] = text.split(WEAK_SEPARATOR).map((part) => part.trim());
+  const [firstPart = '', ...otherParts] = text
+    .replace(THREE_QUARTERS, 'trois-quarts')
+    .split(WEAK_SEPARATOR)
+    .map((part) => part.trim());
   const firstCodes = resolveCodes(firstPart, sports);
   if (firstCodes.length === 0) {
     const hyphenatedCodes = text.split('-').map((part) => resolveCodes(part, sports));

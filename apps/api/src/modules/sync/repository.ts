@@ -34,7 +34,7 @@ function buildCollectionBranch(collection: CollectionName): SQL {
       : column;
     return sql`${value} AS ${sql.identifier(field)}`;
   });
-  return sql`WHEN ${collection} THEN (
+  return sql`WHEN ${sql`${collection}`.inlineParams()} THEN (
     SELECT json_agg(record) FROM (
       SELECT ${sql.join(fields, sql`, `)} FROM ${table} WHERE ${table.id} = ANY(changed.ids)
     ) AS record

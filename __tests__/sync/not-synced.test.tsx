@@ -25,7 +25,11 @@ function waitForStoredText(text) {
 
 describe('a queued edit of a record changed elsewhere', () => {
   beforeEach(async () => {
-    await agent.put(`/todos/${todo.id}`, { ...todo, text: 'Call the coach' });
+    await agent.put(`/todos/${todo.id}`, {
+      ...todo,
+      text: 'Call the coach',
+      dueDate: '2025-02-28',
+    });
     device.network.setOnline(true);
     await screen.findByText('Review 1 edit');
   });
@@ -35,12 +39,14 @@ describe('a queued edit of a record changed elsewhere', () => {
     expect(screen.getByRole('checkbox', { name: 'Call the coach' })).toBeOnTheScreen();
   });
 
-  test('keeps both texts under "Not synced" after a restart', async () => {
+  test('keeps both versions under "Not synced" after a restart', async () => {
     relaunchApp(device);
     await pressButton('Not synced');
 
     expect(await screen.findByText('Call the president')).toBeOnTheScreen();
+    expect(screen.getByText('Due 1 Mar 2025')).toBeOnTheScreen();
     expect(screen.getByText('Call the coach')).toBeOnTheScreen();
+    expect(screen.getByText('Due 28 Feb 2025')).toBeOnTheScreen();
   });
 
   test('replaces the other version on Retry', async () => {

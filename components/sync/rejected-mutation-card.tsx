@@ -1,4 +1,4 @@
-import { getClientName, type Note, type Todo } from '@openside/domain';
+import { formatDate, getClientName, type Note, type Todo } from '@openside/domain';
 import type { ReactElement } from 'react';
 
 import { FieldFrame } from '@/components/forms/field-frame';
@@ -23,8 +23,25 @@ const EXPLANATIONS: Record<RejectedMutation['reason'], string> = {
   invalid: 'The server refused it. What it was written on may have been deleted.',
 };
 
-function getRecordText(record: Note | Todo): string {
-  return 'body' in record ? record.body : record.text;
+interface RecordVersionProps {
+  label: string;
+  record: Note | Todo;
+}
+
+function RecordVersion({ label, record }: RecordVersionProps): ReactElement {
+  return (
+    <FieldFrame label={label}>
+      <Text selectable>{'body' in record ? record.body : record.text}</Text>
+      {'done' in record && (
+        <Text variant="subtitle" color="textSecondary">
+          {joinDetails(
+            record.dueDate ? `Due ${formatDate(record.dueDate)}` : 'No due date',
+            record.done && 'Done',
+          )}
+        </Text>
+      )}
+    </FieldFrame>
+  );
 }
 
 interface RejectedMutationCardProps extends RejectedMutationActions {
@@ -50,13 +67,9 @@ export function RejectedMutationCard({
           {EXPLANATIONS[reason]}
         </Text>
       </Column>
-      <FieldFrame label="Your text">
-        <Text selectable>{getRecordText(record)}</Text>
-      </FieldFrame>
+      <RecordVersion label="Your version" record={record} />
       {reason === 'conflict' && currentRecord && (
-        <FieldFrame label="Current text">
-          <Text selectable>{getRecordText(currentRecord)}</Text>
-        </FieldFrame>
+        <RecordVersion label="Current version" record={currentRecord} />
       )}
       <Row wrap>
         <Button label="Retry" variant="secondary" compact fill onPress={() => onRetry(mutation)} />

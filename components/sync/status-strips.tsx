@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/primitives/icon';
 import { Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { Touchable } from '@/components/primitives/touchable';
-import { type ColorToken, SPACING } from '@/constants/theme';
+import { type ColorToken, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useSyncStatus } from '@/hooks/sync/use-sync-status';
 import { useColors } from '@/hooks/use-theme';
 import { useToday } from '@/hooks/use-today';
@@ -17,14 +17,19 @@ interface StripProps {
   icon: IconName;
   title: string;
   detail: string;
+  isPressable?: boolean;
 }
 
-function Strip({ color, icon, title, detail }: StripProps): ReactElement {
+function Strip({ color, icon, title, detail, isPressable }: StripProps): ReactElement {
   return (
     <Row
       justify="center"
       aria-live="polite"
-      style={[styles.strip, { backgroundColor: useColors()[color] }]}
+      style={[
+        styles.strip,
+        isPressable && styles.pressable,
+        { backgroundColor: useColors()[color] },
+      ]}
     >
       <Icon name={icon} size="sm" color="textInverse" />
       <Text variant="chip" color="textInverse" style={styles.title}>
@@ -33,6 +38,7 @@ function Strip({ color, icon, title, detail }: StripProps): ReactElement {
       <Text variant="caption" color="textInverse">
         {detail}
       </Text>
+      {isPressable && <Icon name="chevron-forward" size="sm" color="textInverse" />}
     </Row>
   );
 }
@@ -67,12 +73,13 @@ export function StatusStrips(): ReactElement {
         />
       )}
       {rejectedCount > 0 && (
-        <Touchable hitSlop={SPACING.xs} onPress={() => navigation.navigate('NotSynced')}>
+        <Touchable onPress={() => navigation.navigate('NotSynced')}>
           <Strip
             color="statusError"
             icon="alert-circle-outline"
             title="Not synced"
             detail={`Review ${formatCount(rejectedCount, 'edit')}`}
+            isPressable
           />
         </Touchable>
       )}
@@ -82,5 +89,6 @@ export function StatusStrips(): ReactElement {
 
 const styles = StyleSheet.create({
   strip: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  pressable: { minHeight: MIN_TOUCH_SIZE },
   title: { flexShrink: 0 },
 });

@@ -64,7 +64,7 @@ export async function createApp(
 
   await configureApp?.(app);
   registerErrorHandlers(app);
-  await registerResponseHeaders(app);
+  registerResponseHeaders(app);
   await registerAccessControl(app, dependencies);
   await registerSchemaSupport(app);
   await app.register(compress, { global: false, encodings: ['gzip'] });

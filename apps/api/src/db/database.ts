@@ -16,8 +16,9 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 // node-postgres takes its default role from USER, which service managers leave unset.
 pg.defaults.user ??= userInfo().username;
 
-export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
-export type QueryExecutor = NodePgDatabase | Transaction;
+export type QueryExecutor = NodePgDatabase;
+/** An executor on the one connection that holds the write lock. */
+export type Transaction = QueryExecutor & { $client: pg.PoolClient };
 
 export interface Database {
   reader: NodePgDatabase;
@@ -55,15 +56,23 @@ export function openDatabase(connectionString: string): Database {
   // A separate pool, so that writers waiting for the lock cannot exhaust the read pool.
   const writePool = createPool({ ...config, max: WRITE_POOL_SIZE });
 
+  // One executor per connection, unlike Drizzle's `transaction`, so prepared statements are reused.
+  const executors = new WeakMap<pg.PoolClient, Transaction>();
+
   return {
     reader: drizzle(readPool, { casing: 'snake_case' }),
     async runWriteTransaction(operation) {
       const client = await writePool.connect();
+      const transaction = executors.get(client) ?? drizzle(client, { casing: 'snake_case' });
+      executors.set(client, transaction);
       try {
-        return await drizzle(client, { casing: 'snake_case' }).transaction(async (transaction) => {
-          await transaction.execute(sql`SELECT pg_advisory_xact_lock(${WRITE_LOCK_ID})`);
-          return operation(transaction);
-        });
+        await transaction.execute(`BEGIN; SELECT pg_advisory_xact_lock(${WRITE_LOCK_ID})`);
+        const result = await operation(transaction);
+        await transaction.execute('COMMIT');
+        return result;
+      } catch (error) {
+        await transaction.execute('ROLLBACK');
+        throw error;
       } finally {
         client.release();
       }

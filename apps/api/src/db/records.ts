@@ -1,10 +1,11 @@
 import type { CollectionName, Page, RecordTypes, VersionedRecord } from '@openside/domain';
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
 
 import { ProblemError } from '../lib/problem-error';
 import { getCollectionTable, getPublicColumns, type InsertValues } from './collections';
 import type { QueryExecutor, Transaction } from './database';
 import { isForeignKeyViolation } from './errors';
+import { getPreparedStatement, toPlaceholders } from './prepared-statements';
 import { recordChanges } from './tables';
 
 // Drizzle cannot infer a row type from a table chosen at run time, so this file casts rows to
@@ -45,10 +46,13 @@ export async function findRecord<Name extends CollectionName>(
   id: string,
 ): Promise<RecordTypes[Name] | undefined> {
   const table = getCollectionTable(collection);
-  const [row] = await executor
-    .select(getPublicColumns(collection))
-    .from(table)
-    .where(eq(table.id, id));
+  const statement = getPreparedStatement(executor, `find ${collection}`, () =>
+    executor
+      .select(getPublicColumns(collection))
+      .from(table)
+      .where(eq(table.id, sql.placeholder('id'))),
+  );
+  const [row] = await statement.execute({ id });
   return row as RecordTypes[Name] | undefined;
 }
 
@@ -94,10 +98,18 @@ export async function findEarlierInsert<Name extends CollectionName>(
   id: string | undefined,
 ): Promise<InsertResult<RecordTypes[Name]> | undefined> {
   if (id === undefined) return undefined;
-  const [change] = await transaction
-    .select({ isDeleted: recordChanges.isDeleted })
-    .from(recordChanges)
-    .where(and(eq(recordChanges.collection, collection), eq(recordChanges.recordId, id)));
+  const statement = getPreparedStatement(transaction, `find change of ${collection}`, () =>
+    transaction
+      .select({ isDeleted: recordChanges.isDeleted })
+      .from(recordChanges)
+      .where(
+        and(
+          eq(recordChanges.collection, collection),
+          eq(recordChanges.recordId, sql.placeholder('id')),
+        ),
+      ),
+  );
+  const [change] = await statement.execute({ id });
   if (!change) return undefined;
   if (change.isDeleted) {
     throw new ProblemError('RECORD_DELETED', `${collection} record ${id} was deleted`);
@@ -113,10 +125,15 @@ export async function insertRecord<Name extends CollectionName>(
 ): Promise<InsertResult<RecordTypes[Name]>> {
   const earlierInsert = await findEarlierInsert(transaction, collection, values.id);
   if (earlierInsert) return earlierInsert;
-  const [row] = await transaction
-    .insert(getCollectionTable(collection))
-    .values(values)
-    .returning(getPublicColumns(collection));
+  const placeholders = toPlaceholders(values);
+  const key = `insert ${collection} ${Object.keys(placeholders)}`;
+  const statement = getPreparedStatement(transaction, key, () =>
+    transaction
+      .insert(getCollectionTable(collection))
+      .values(placeholders)
+      .returning(getPublicColumns(collection)),
+  );
+  const [row] = await statement.execute(values);
   return { record: row as RecordTypes[Name], isCreated: true };
 }
 

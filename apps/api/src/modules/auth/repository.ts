@@ -40,11 +40,11 @@ export async function insertSession(
 }
 
 export async function updateSession(
-  transaction: Transaction,
+  executor: QueryExecutor,
   id: string,
   values: Partial<typeof sessions.$inferInsert>,
 ): Promise<void> {
-  await transaction.update(sessions).set(values).where(eq(sessions.id, id));
+  await executor.update(sessions).set(values).where(eq(sessions.id, id));
 }
 
 export async function deleteSession(transaction: Transaction, id: string): Promise<void> {

@@ -35,9 +35,8 @@ export function createSessionResolver({
     const idleMs = Date.parse(now) - Date.parse(session.lastUsedAt);
     if (idleMs >= SESSION_IDLE_TIMEOUT_MS) return null;
     if (idleMs >= LAST_USED_RESOLUTION_MS) {
-      await database.runWriteTransaction((transaction) =>
-        updateSession(transaction, session.id, { lastUsedAt: now }),
-      );
+      // Sessions are not replicated, so this does not wait for the write lock behind an import.
+      await updateSession(database.reader, session.id, { lastUsedAt: now });
     }
     return session;
   };

@@ -2,6 +2,7 @@ import {
   type ChangeSet,
   COLLECTION_NAMES,
   type CollectionName,
+  RecordMap,
   type Replica,
   type VersionedRecord,
 } from '@openside/domain';
@@ -21,23 +22,23 @@ export interface CollectionChange {
 }
 
 export const EMPTY_REPLICA: Replica = {
-  agents: new Map(),
-  competitions: new Map(),
-  clubs: new Map(),
-  clients: new Map(),
-  eligibilities: new Map(),
-  careerEntries: new Map(),
-  contracts: new Map(),
-  options: new Map(),
-  exits: new Map(),
-  permits: new Map(),
-  documents: new Map(),
-  notes: new Map(),
-  todos: new Map(),
-  opportunities: new Map(),
-  submissions: new Map(),
-  lists: new Map(),
-  entries: new Map(),
+  agents: new RecordMap(),
+  competitions: new RecordMap(),
+  clubs: new RecordMap(),
+  clients: new RecordMap(),
+  eligibilities: new RecordMap(),
+  careerEntries: new RecordMap(),
+  contracts: new RecordMap(),
+  options: new RecordMap(),
+  exits: new RecordMap(),
+  permits: new RecordMap(),
+  documents: new RecordMap(),
+  notes: new RecordMap(),
+  todos: new RecordMap(),
+  opportunities: new RecordMap(),
+  submissions: new RecordMap(),
+  lists: new RecordMap(),
+  entries: new RecordMap(),
 };
 
 export function createRecordStore(): StoreApi<RecordState> {
@@ -70,10 +71,8 @@ export function findEffectiveChanges(
 export function applyChanges(replica: Replica, changes: CollectionChange[]): Replica {
   let nextReplica = replica;
   for (const { collection, records, deletedIds } of changes) {
-    const recordsById = new Map<string, VersionedRecord>(replica[collection]);
-    for (const record of records) recordsById.set(record.id, record);
-    for (const id of deletedIds) recordsById.delete(id);
-    nextReplica = { ...nextReplica, [collection]: recordsById };
+    const storedRecords: RecordMap<VersionedRecord> = replica[collection];
+    nextReplica = { ...nextReplica, [collection]: storedRecords.applyChanges(records, deletedIds) };
   }
   return nextReplica;
 }

@@ -1,6 +1,5 @@
 import {
   type CareerEntry,
-  compareStrings,
   type ContractSummary,
   type Deadline,
   type Eligibility,
@@ -8,9 +7,12 @@ import {
   isDeadlineOpen,
   type Permit,
   sortByDate,
+  sortByKey,
+  summarizeContracts,
 } from '@openside/domain';
+import { useMemo } from 'react';
 
-import { selectContractSummariesByClientId, selectDeadlines } from '@/stores/selectors/deadlines';
+import { selectDeadlinesByClientId } from '@/stores/selectors/deadlines';
 import {
   selectCareerEntriesByClientId,
   selectEligibilitiesByClientId,
@@ -20,23 +22,25 @@ import {
 import { useReplica } from '../use-replica';
 import { useToday } from '../use-today';
 
-function sortByKey<Item>(
-  items: readonly Item[] | undefined,
-  getKey: (item: Item) => string,
-): Item[] {
-  return [...(items ?? [])].sort((left, right) => compareStrings(getKey(left), getKey(right)));
-}
-
 /** Latest start first. */
 export function useClientContracts(clientId: string): ContractSummary[] {
-  const summaries = useReplica(selectContractSummariesByClientId).get(clientId);
-  return sortByKey(summaries, ({ contract }) => contract.startDate).reverse();
+  const contracts = useReplica((replica) => replica.contracts);
+  const options = useReplica((replica) => replica.options);
+  const exits = useReplica((replica) => replica.exits);
+  return useMemo(() => {
+    const clientContracts = contracts.values().filter((contract) => contract.clientId === clientId);
+    return summarizeContracts(
+      sortByKey(clientContracts, ({ startDate }) => startDate).reverse(),
+      options.values(),
+      exits.values(),
+    );
+  }, [clientId, contracts, options, exits]);
 }
 
 /** Latest start first. */
 export function useCareerEntries(clientId: string): CareerEntry[] {
   return sortByKey(
-    useReplica(selectCareerEntriesByClientId).get(clientId),
+    useReplica(selectCareerEntriesByClientId).get(clientId) ?? [],
     ({ from }) => from,
   ).reverse();
 }
@@ -44,23 +48,19 @@ export function useCareerEntries(clientId: string): CareerEntry[] {
 /** Latest expiry first. */
 export function usePermits(clientId: string): Permit[] {
   return sortByKey(
-    useReplica(selectPermitsByClientId).get(clientId),
+    useReplica(selectPermitsByClientId).get(clientId) ?? [],
     ({ expiryDate }) => expiryDate,
   ).reverse();
 }
 
 export function useEligibilities(clientId: string): Eligibility[] {
-  return sortByKey(useReplica(selectEligibilitiesByClientId).get(clientId), ({ country }) =>
+  return sortByKey(useReplica(selectEligibilitiesByClientId).get(clientId) ?? [], ({ country }) =>
     getCountryName(country),
   );
 }
 
 export function useNextDeadline(clientId: string): Deadline | undefined {
   const today = useToday();
-  const deadlines = useReplica((replica) => selectDeadlines(replica, null));
-  return sortByDate(
-    deadlines.filter(
-      (deadline) => deadline.client.id === clientId && isDeadlineOpen(deadline, today),
-    ),
-  )[0];
+  const deadlines = useReplica(selectDeadlinesByClientId).get(clientId)?.deadlines ?? [];
+  return sortByDate(deadlines).find((deadline) => isDeadlineOpen(deadline, today));
 }

@@ -1,6 +1,6 @@
 import type { ClientSummary } from '@openside/domain';
 
-import { selectClientSummaries, selectClientSummariesById } from '@/stores/selectors/clients';
+import { selectClientSummaries, selectClientSummaryLookup } from '@/stores/selectors/clients';
 
 import { useReplica } from '../use-replica';
 
@@ -9,5 +9,5 @@ export function useClientSummaries(): ClientSummary[] {
 }
 
 export function useClientSummary(clientId: string): ClientSummary | undefined {
-  return useReplica((replica) => selectClientSummariesById(replica).get(clientId));
+  return useReplica((replica) => selectClientSummaryLookup(replica)(clientId));
 }

@@ -1,83 +1,62 @@
 import {
   type Client,
+  type ClientDeadlines,
   type ClientSummary,
-  compareStrings,
   getClientName,
-  getContractEndsByClientId,
   type Replica,
+  sortByKey,
   toCompactKey,
 } from '@openside/domain';
-import { createSelector } from 'reselect';
+import { createSelector, weakMapMemoize } from 'reselect';
 
-import { selectEligibilitiesByClientId, selectOptionsByContractId } from './indexes';
+import { selectDeadlinesByClientId } from './deadlines';
+import { selectEligibilitiesByClientId } from './indexes';
 
-type NamedClient = Pick<ClientSummary, 'client' | 'name' | 'searchKey'>;
-
-/** Records are immutable, so the keys of an unchanged client are computed once. */
-const namedClients = new WeakMap<Client, NamedClient>();
-
-function toNamedClient(client: Client): NamedClient {
-  let namedClient = namedClients.get(client);
-  if (!namedClient) {
-    // The space stops a search term from matching across the two names.
-    const searchKey = `${toCompactKey(client.lastName)} ${toCompactKey(client.firstName)}`;
-    namedClient = { client, name: getClientName(client), searchKey };
-    namedClients.set(client, namedClient);
-  }
-  return namedClient;
-}
-
-const selectSortedClients = createSelector([(replica: Replica) => replica.clients], (clients) =>
-  Array.from(clients.values(), toNamedClient).sort((left, right) =>
-    compareStrings(left.searchKey, right.searchKey),
-  ),
+/** The space stops a search term from matching across the two names. */
+const getSearchKey = weakMapMemoize(
+  (client: Client) => `${toCompactKey(client.lastName)} ${toCompactKey(client.firstName)}`,
 );
 
-const selectContractEnds = createSelector(
-  [(replica: Replica) => replica.contracts, selectOptionsByContractId],
-  (contracts, options) => getContractEndsByClientId(contracts.values(), options),
-);
-
-const selectEligibleCountries = createSelector([selectEligibilitiesByClientId], (groups) => {
-  const countriesByClientId = new Map<string, string[]>();
-  groups.forEach((eligibilities, clientId) => {
-    const qualifying = eligibilities.filter(
-      ({ status }) => status === 'eligible' || status === 'capped',
-    );
-    countriesByClientId.set(
-      clientId,
-      qualifying.map(({ country }) => country),
-    );
-  });
-  return countriesByClientId;
-});
-
-/** Every client, archived ones included, sorted by last name and then first name. */
-export const selectClientSummaries = createSelector(
+/** Selects a memoized function, so that an unchanged client keeps the identity of its summary. */
+const selectSummaryBuilder = createSelector(
   [
-    selectSortedClients,
     (replica: Replica) => replica.clubs,
     (replica: Replica) => replica.competitions,
-    selectContractEnds,
-    selectEligibleCountries,
+    selectEligibilitiesByClientId,
   ],
-  (clients, clubs, competitions, contractEnds, eligibleCountries): ClientSummary[] =>
-    clients.map(({ client, name, searchKey }) => {
+  (clubs, competitions, eligibilities) =>
+    weakMapMemoize(({ client, contractEnd }: ClientDeadlines): ClientSummary => {
       const club = clubs.get(client.currentClubId ?? '') ?? null;
       return {
         client,
-        name,
-        searchKey,
+        name: getClientName(client),
+        searchKey: getSearchKey(client),
         club,
         level: competitions.get(club?.competitionId ?? '')?.level ?? null,
-        contractEnd: contractEnds.get(client.id) ?? null,
-        eligibleCountries: eligibleCountries.get(client.id) ?? [],
+        contractEnd,
+        eligibleCountries: (eligibilities.get(client.id) ?? [])
+          .filter(({ status }) => status === 'eligible' || status === 'capped')
+          .map(({ country }) => country),
       };
     }),
 );
 
-export const selectClientSummariesById = createSelector(
-  [selectClientSummaries],
-  (summaries): ReadonlyMap<string, ClientSummary> =>
-    new Map(summaries.map((summary) => [summary.client.id, summary])),
+/** Selects a function that finds a client's summary by id. */
+export const selectClientSummaryLookup = createSelector(
+  [(replica: Replica) => selectDeadlinesByClientId(replica), selectSummaryBuilder],
+  (byClientId, buildSummary) =>
+    (clientId: string): ClientSummary | undefined => {
+      const clientDeadlines = byClientId.get(clientId);
+      return clientDeadlines && buildSummary(clientDeadlines);
+    },
+);
+
+export const selectUnsortedClientSummaries = createSelector(
+  [(replica: Replica) => selectDeadlinesByClientId(replica), selectSummaryBuilder],
+  (byClientId, buildSummary) => [...byClientId.values()].map((entry) => buildSummary(entry)),
+);
+
+/** Every client, archived ones included, sorted by last name and then first name. */
+export const selectClientSummaries = createSelector([selectUnsortedClientSummaries], (summaries) =>
+  sortByKey(summaries, ({ searchKey }) => searchKey),
 );

@@ -1,48 +1,34 @@
 import {
   buildAgenda,
   buildContractSegments,
+  buildDeadlineIndex,
   type CalendarDate,
-  type ContractSummary,
-  groupItems,
-  listDeadlines,
+  concatenateArrays,
+  type DeadlineIndex,
   type Replica,
-  summarizeContract,
 } from '@openside/domain';
-import { createSelector } from 'reselect';
+import { createSelector, weakMapMemoize } from 'reselect';
 
-import {
-  selectExitsByContractId,
-  selectOptionsByContractId,
-  selectPermitsByClientId,
-} from './indexes';
+/** Only a starting point for the next index: the result does not depend on it. */
+let latestIndex: DeadlineIndex | undefined;
 
-export const selectContractSummariesByClientId = createSelector(
-  [(replica: Replica) => replica.contracts, selectOptionsByContractId, selectExitsByContractId],
-  (contracts, options, exits): ReadonlyMap<string, ContractSummary[]> =>
-    groupItems(
-      Array.from(contracts.values(), (contract) =>
-        summarizeContract(contract, options.get(contract.id), exits.get(contract.id)),
-      ),
-      ({ contract }) => contract.clientId,
-    ),
-);
-
-const selectAgencyDeadlines = createSelector(
-  [
-    (replica: Replica) => replica.clients,
-    selectContractSummariesByClientId,
-    selectPermitsByClientId,
-  ],
-  (clients, contracts, permits) => listDeadlines(clients.values(), contracts, permits),
-);
+export const selectDeadlinesByClientId = weakMapMemoize((replica: Replica) => {
+  latestIndex = buildDeadlineIndex(replica, latestIndex);
+  return latestIndex.byClientId;
+});
 
 /** The deadlines of the clients that `ownerAgentId` owns; of every client when it is null. */
 export const selectDeadlines = createSelector(
-  [selectAgencyDeadlines, (_replica: Replica, ownerAgentId: string | null) => ownerAgentId],
-  (deadlines, ownerAgentId) =>
-    ownerAgentId
-      ? deadlines.filter(({ client }) => client.ownerAgentId === ownerAgentId)
-      : deadlines,
+  [
+    (replica: Replica) => selectDeadlinesByClientId(replica),
+    (_replica: Replica, ownerAgentId: string | null) => ownerAgentId,
+  ],
+  (byClientId, ownerAgentId) =>
+    concatenateArrays(
+      [...byClientId.values()]
+        .filter(({ client }) => ownerAgentId === null || client.ownerAgentId === ownerAgentId)
+        .map(({ deadlines }) => deadlines),
+    ),
 );
 
 function getTodayArgument(

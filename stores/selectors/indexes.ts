@@ -1,4 +1,10 @@
-import { type CollectionName, groupItems, type RecordTypes, type Replica } from '@openside/domain';
+import {
+  type CollectionName,
+  groupItems,
+  type RecordMap,
+  type RecordTypes,
+  type Replica,
+} from '@openside/domain';
 import { createSelector } from 'reselect';
 
 type GroupSelector<Item> = (replica: Replica) => ReadonlyMap<string, Item[]>;
@@ -8,8 +14,7 @@ export function createGroupSelector<Name extends CollectionName>(
   collection: Name,
   getParentId: (record: RecordTypes[Name]) => string,
 ): GroupSelector<RecordTypes[Name]> {
-  const selectRecords = (replica: Replica): ReadonlyMap<string, RecordTypes[Name]> =>
-    replica[collection];
+  const selectRecords = (replica: Replica): RecordMap<RecordTypes[Name]> => replica[collection];
   return createSelector([selectRecords], (records) => groupItems(records.values(), getParentId));
 }
 

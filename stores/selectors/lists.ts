@@ -12,7 +12,7 @@ import {
 } from '@openside/domain';
 import { createSelector } from 'reselect';
 
-import { selectClientSummariesById } from './clients';
+import { selectClientSummaryLookup } from './clients';
 import {
   createGroupSelector,
   selectCareerEntriesByClientId,
@@ -69,16 +69,16 @@ export const selectListedPlayers = createSelector(
     selectEntries,
     (replica: Replica, listId: string) =>
       selectSubmissions(replica, replica.lists.get(listId)?.opportunityId ?? null),
-    selectClientSummariesById,
+    selectClientSummaryLookup,
   ],
-  (entries, submissions, summaries): ListedPlayer[] => {
+  (entries, submissions, findSummary): ListedPlayer[] => {
     const submissionsByClientId = new Map(
       submissions.map((submission) => [submission.clientId, submission]),
     );
     return [...entries]
       .sort((left, right) => left.order - right.order)
       .flatMap(({ clientId }) => {
-        const summary = summaries.get(clientId);
+        const summary = findSummary(clientId);
         return summary ? { summary, submission: submissionsByClientId.get(clientId) } : [];
       });
   },

@@ -17,7 +17,7 @@ import {
 } from '@openside/domain';
 import { createSelector } from 'reselect';
 
-import { selectClientSummaries, selectClientSummariesById } from './clients';
+import { selectClientSummaryLookup, selectUnsortedClientSummaries } from './clients';
 import { createGroupSelector } from './indexes';
 
 export interface MarketRow {
@@ -132,11 +132,11 @@ export function filterMarketRows(
 
 /** Takes `(replica, opportunityId)`. Sorted by status, interested first, and then by name. */
 export const selectSubmittedPlayers = createSelector(
-  [selectSubmissions, selectClientSummariesById],
-  (submissions, summaries): SubmittedPlayer[] =>
+  [selectSubmissions, selectClientSummaryLookup],
+  (submissions, findSummary): SubmittedPlayer[] =>
     submissions
       .flatMap((submission) => {
-        const summary = summaries.get(submission.clientId);
+        const summary = findSummary(submission.clientId);
         return summary ? { submission, summary } : [];
       })
       .sort(
@@ -160,7 +160,7 @@ export function getSubmittedNames(
 /** Takes `(replica, opportunity, isJiffOnly)`. */
 export const selectSuggestions = createSelector(
   [
-    selectClientSummaries,
+    selectUnsortedClientSummaries,
     (replica: Replica, opportunity: Opportunity) => selectSubmissions(replica, opportunity.id),
     (_replica: Replica, opportunity: Opportunity) => opportunity,
     (_replica: Replica, _opportunity: Opportunity, isJiffOnly: boolean) => isJiffOnly,

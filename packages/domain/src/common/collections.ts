@@ -24,3 +24,16 @@ export function groupItems<Item, Key>(
   }
   return groups;
 }
+
+/** Equivalent of `arrays.flat()`, which is several times slower without a JIT compiler. */
+export function concatenateArrays<Item>(arrays: readonly (readonly Item[])[]): Item[] {
+  const items: Item[] = [];
+  for (const array of arrays) items.push(...array);
+  return items;
+}
+
+/** A stable sort by a string key. The engine sorts the distinct keys, with no comparator calls. */
+export function sortByKey<Item>(items: Iterable<Item>, getKey: (item: Item) => string): Item[] {
+  const groups = groupItems(items, getKey);
+  return concatenateArrays([...groups.keys()].sort().map((key) => groups.get(key) ?? []));
+}

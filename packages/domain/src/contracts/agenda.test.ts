@@ -11,7 +11,7 @@ import {
 import { addDays } from '../common';
 import { buildAgenda, buildContractSegments, hasDeadlineDue } from './agenda';
 import { summarizeContract } from './contract-summary';
-import { listDeadlines } from './deadlines';
+import { listClientDeadlines } from './deadlines';
 
 const TODAY = '2025-03-01';
 
@@ -23,16 +23,12 @@ function buildSummary(overrides, options = [], exits = []) {
   return summarizeContract(buildContract(overrides), options, exits);
 }
 
-function listClientDeadlines({ client = buildClient(), contracts = [], permits = [] }) {
-  return listDeadlines(
-    [client],
-    new Map([[client.id, contracts]]),
-    new Map([[client.id, permits]]),
-  );
+function buildDeadlines({ client = buildClient(), contracts = [], permits = [] }) {
+  return listClientDeadlines(client, contracts, permits);
 }
 
 function getSectionDates(section, records) {
-  return buildAgenda(listClientDeadlines(records), TODAY)[section].map(({ date }) => date);
+  return buildAgenda(buildDeadlines(records), TODAY)[section].map(({ date }) => date);
 }
 
 test('the ending window runs from today to day 180', () => {
@@ -75,7 +71,7 @@ test('an ending contract with a signed successor sorts last', () => {
 
 test('a terminated contract has no deadlines', () => {
   assert.deepEqual(
-    listClientDeadlines({ contracts: [buildSummary({ status: 'terminated' }, [buildOption()])] }),
+    buildDeadlines({ contracts: [buildSummary({ status: 'terminated' }, [buildOption()])] }),
     [],
   );
 });
@@ -83,7 +79,7 @@ test('a terminated contract has no deadlines', () => {
 test('an archived client has no deadlines', () => {
   const client = buildClient({ archived: true, mandateEndDate: TODAY });
   assert.deepEqual(
-    listClientDeadlines({ client, contracts: [buildSummary({})], permits: [buildPermit()] }),
+    buildDeadlines({ client, contracts: [buildSummary({})], permits: [buildPermit()] }),
     [],
   );
 });
@@ -114,7 +110,7 @@ test('a mandate is listed from 60 days before its end', () => {
 });
 
 test('a contract that ended yesterday is not due', () => {
-  const deadlines = listClientDeadlines({
+  const deadlines = buildDeadlines({
     contracts: [buildSummary({ guaranteedEndDate: getDay(-1) })],
   });
   assert.equal(hasDeadlineDue(deadlines, TODAY), false);
@@ -129,7 +125,7 @@ test('the "all" segment lists each contract once, at its next decision date', ()
       [buildExit({ deadline: getDay(20) })],
     ),
   ];
-  const { all } = buildContractSegments(listClientDeadlines({ contracts }), TODAY);
+  const { all } = buildContractSegments(buildDeadlines({ contracts }), TODAY);
   assert.deepEqual(
     all.map(({ date }) => date),
     [getDay(20), getDay(50)],

@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate, countDaysBetween } from '../common';
 import { getNextDecisionDate } from './contract-summary';
-import { type Deadline, isDeadlineOpen, sortByDate } from './deadlines';
+import { type Deadline, isDeadlineOpen, MANDATE_LEAD_DAYS, sortByDate } from './deadlines';
 
 export const ENDING_WINDOW_DAYS = 180;
 export const DECISION_WINDOW_DAYS = 60;
@@ -17,33 +17,48 @@ function hasSuccessor(deadline: Deadline): boolean {
   return deadline.kind === 'contract_end' && deadline.successor !== null;
 }
 
-/** Windows include `today` and their last day. Contracts with a signed successor come last. */
+/** Keeps the contract ends within the window. Those with a signed successor come last. */
+function listEndingContracts(deadlines: readonly Deadline[], today: CalendarDate): Deadline[] {
+  const lastDate = addDays(today, ENDING_WINDOW_DAYS);
+  const contractEnds = sortByDate(
+    deadlines.filter(
+      ({ kind, date }) => kind === 'contract_end' && date >= today && date <= lastDate,
+    ),
+  );
+  return [
+    ...contractEnds.filter((deadline) => !hasSuccessor(deadline)),
+    ...contractEnds.filter(hasSuccessor),
+  ];
+}
+
+/** Each window includes `today` and its last day. */
 export function buildAgenda(deadlines: readonly Deadline[], today: CalendarDate): Agenda {
   const lastEndingDate = addDays(today, ENDING_WINDOW_DAYS);
   const lastDecisionDate = addDays(today, DECISION_WINDOW_DAYS);
-  const unsorted: Agenda = { endingContracts: [], decisions: [], permits: [], mandates: [] };
+  const lastMandateDate = addDays(today, MANDATE_LEAD_DAYS);
+  // Only a permit's lead days can reach beyond the ending window.
+  const candidates = deadlines.filter(
+    ({ kind, date }) => date <= lastEndingDate || kind === 'permit',
+  );
 
-  for (const deadline of deadlines) {
-    const { kind, date, leadDays } = deadline;
-    if (!isDeadlineOpen(deadline, today)) continue;
-    if (kind === 'contract_end') {
-      if (date <= lastEndingDate) unsorted.endingContracts.push(deadline);
-    } else if (kind === 'option' || kind === 'exit') {
-      if (date <= lastDecisionDate) unsorted.decisions.push(deadline);
-    } else if (countDaysBetween(today, date) <= leadDays) {
-      unsorted[kind === 'permit' ? 'permits' : 'mandates'].push(deadline);
-    }
-  }
-
-  const endingContracts = sortByDate(unsorted.endingContracts);
   return {
-    endingContracts: [
-      ...endingContracts.filter((deadline) => !hasSuccessor(deadline)),
-      ...endingContracts.filter(hasSuccessor),
-    ],
-    decisions: sortByDate(unsorted.decisions),
-    permits: sortByDate(unsorted.permits),
-    mandates: sortByDate(unsorted.mandates),
+    endingContracts: listEndingContracts(candidates, today),
+    decisions: sortByDate(
+      candidates.filter(
+        ({ kind, date }) => (kind === 'option' || kind === 'exit') && date <= lastDecisionDate,
+      ),
+    ),
+    permits: sortByDate(
+      candidates.filter(
+        (deadline) =>
+          deadline.kind === 'permit' &&
+          countDaysBetween(today, deadline.date) <= deadline.leadDays &&
+          isDeadlineOpen(deadline, today),
+      ),
+    ),
+    mandates: sortByDate(
+      candidates.filter(({ kind, date }) => kind === 'mandate' && date <= lastMandateDate),
+    ),
   };
 }
 
@@ -67,10 +82,9 @@ export function buildContractSegments(
       nextDecisions.set(deadline.summary.contract.id, deadline);
     }
   }
-  const contractEnds = openDeadlines.filter(({ kind }) => kind === 'contract_end');
   return {
     all: [...nextDecisions.values()],
-    ending: buildAgenda(contractEnds, today).endingContracts,
+    ending: listEndingContracts(openDeadlines, today),
     options: openDeadlines.filter(({ kind }) => kind === 'option'),
     exits: openDeadlines.filter(({ kind }) => kind === 'exit'),
     permits: openDeadlines.filter(({ kind }) => kind === 'permit'),

@@ -5,6 +5,7 @@ import { buildContract, buildOption } from '../../test/builders';
 import {
   findSuccessor,
   getContractPhase,
+  getLatestContractEnd,
   isInFinalYear,
   summarizeContract,
 } from './contract-summary';
@@ -29,4 +30,16 @@ test('the parent contract of a loan is not its successor', () => {
   const parent = summarizeContract(buildContract({ guaranteedEndDate: '2027-06-30' }));
   const loan = summarizeContract(buildContract({ startDate: '2024-07-01' }));
   assert.equal(findSuccessor(loan, [parent, loan]), null);
+});
+
+test('the contract end of a client is the latest among active contracts', () => {
+  const contracts = [
+    buildContract({ guaranteedEndDate: '2027-06-30' }),
+    buildContract({ guaranteedEndDate: '2029-06-30', status: 'terminated' }),
+    buildContract({ guaranteedEndDate: '2025-06-30' }),
+  ];
+  assert.equal(
+    getLatestContractEnd(contracts.map((contract) => summarizeContract(contract))),
+    '2027-06-30',
+  );
 });

@@ -1,4 +1,4 @@
-import { type CalendarDate, countDaysBetween } from '../common';
+import { type CalendarDate, countDaysBetween, groupItems } from '../common';
 import { getEffectiveEndDate } from './contract-term';
 import type { Contract, ContractOption, EarlyExit } from './schemas';
 
@@ -39,6 +39,40 @@ export function summarizeContract(
     effectiveEndDate: getEffectiveEndDate(contract, options),
     pendingDeadline,
   };
+}
+
+/** `options` and `exits` may include the clauses of other contracts. */
+export function summarizeContracts(
+  contracts: readonly Contract[],
+  options: readonly ContractOption[],
+  exits: readonly EarlyExit[] = NO_CLAUSES,
+): ContractSummary[] {
+  const contractIds = new Set(contracts.map(({ id }) => id));
+
+  function groupClauses<Item extends { contractId: string }>(
+    clauses: readonly Item[],
+  ): Map<string, Item[]> {
+    return groupItems(
+      clauses.filter(({ contractId }) => contractIds.has(contractId)),
+      ({ contractId }) => contractId,
+    );
+  }
+
+  const optionGroups = groupClauses(options);
+  const exitGroups = groupClauses(exits);
+  return contracts.map((contract) =>
+    summarizeContract(contract, optionGroups.get(contract.id), exitGroups.get(contract.id)),
+  );
+}
+
+/** Returns the latest effective end among the active ones of a client's contracts. */
+export function getLatestContractEnd(summaries: readonly ContractSummary[]): CalendarDate | null {
+  let latestEnd: CalendarDate | null = null;
+  for (const { contract, effectiveEndDate } of summaries) {
+    if (contract.status === 'active' && effectiveEndDate > (latestEnd ?? ''))
+      latestEnd = effectiveEndDate;
+  }
+  return latestEnd;
 }
 
 export function getNextDecisionDate({

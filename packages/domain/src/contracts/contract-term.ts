@@ -16,17 +16,3 @@ export function getEffectiveEndDate(
   }
   return endDate;
 }
-
-/** Maps each client id to the latest effective end among that client's active contracts. */
-export function getContractEndsByClientId(
-  contracts: Iterable<Contract>,
-  optionsByContractId: ReadonlyMap<string, readonly ContractOption[]>,
-): Map<string, CalendarDate> {
-  const endDates = new Map<string, CalendarDate>();
-  for (const contract of contracts) {
-    if (contract.status !== 'active') continue;
-    const endDate = getEffectiveEndDate(contract, optionsByContractId.get(contract.id));
-    if (endDate > (endDates.get(contract.clientId) ?? '')) endDates.set(contract.clientId, endDate);
-  }
-  return endDates;
-}

@@ -1,5 +1,5 @@
 import type { Client } from '../clients';
-import { type CalendarDate, groupItems } from '../common';
+import { type CalendarDate, sortByKey } from '../common';
 import { isPermitRenewed, type Permit } from '../permits';
 import { type ContractSummary, findSuccessor } from './contract-summary';
 import type { Contract, ContractOption, EarlyExit } from './schemas';
@@ -68,29 +68,21 @@ function appendPermitDeadlines(
 }
 
 /**
- * Lists the deadlines of the clients who are not archived, past ones included, in client order:
- * the ends of active contracts, their pending options and exits, permit expiries and mandate ends.
+ * Lists the ends of a client's active contracts, their pending options and exits, his permit
+ * expiries and his mandate end, past ones included. An archived client has none.
  */
-export function listDeadlines(
-  clients: Iterable<Client>,
-  contractsByClientId: ReadonlyMap<string, readonly ContractSummary[]>,
-  permitsByClientId: ReadonlyMap<string, readonly Permit[]>,
+export function listClientDeadlines(
+  client: Client,
+  contracts: readonly ContractSummary[],
+  permits: readonly Permit[],
 ): Deadline[] {
   const deadlines: Deadline[] = [];
-  for (const client of clients) {
-    if (client.archived) continue;
-    appendContractDeadlines(deadlines, client, contractsByClientId.get(client.id) ?? []);
-    appendPermitDeadlines(deadlines, client, permitsByClientId.get(client.id) ?? []);
-    if (client.mandateEndDate) {
-      deadlines.push({
-        kind: 'mandate',
-        sourceId: client.id,
-        date: client.mandateEndDate,
-        leadDays: MANDATE_LEAD_DAYS,
-        client,
-      });
-    }
-  }
+  if (client.archived) return deadlines;
+  appendContractDeadlines(deadlines, client, contracts);
+  appendPermitDeadlines(deadlines, client, permits);
+  const { id: sourceId, mandateEndDate: date } = client;
+  if (date)
+    deadlines.push({ kind: 'mandate', sourceId, date, leadDays: MANDATE_LEAD_DAYS, client });
   return deadlines;
 }
 
@@ -100,8 +92,6 @@ export function isDeadlineOpen(deadline: Deadline, today: CalendarDate): boolean
   return deadline.kind === 'permit' ? !deadline.isRenewed : deadline.kind !== 'contract_end';
 }
 
-/** A stable sort by date. Deadlines cluster on few dates, so sorting the dates is the short step. */
 export function sortByDate<Item extends { date: CalendarDate }>(items: Iterable<Item>): Item[] {
-  const itemsByDate = groupItems(items, (item) => item.date);
-  return [...itemsByDate.keys()].sort().flatMap((date) => itemsByDate.get(date) ?? []);
+  return sortByKey(items, (item) => item.date);
 }

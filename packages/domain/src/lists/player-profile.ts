@@ -19,7 +19,7 @@ export interface ProfileSource {
   contractEnd: CalendarDate | null;
   eligibilities: readonly Eligibility[];
   careerEntries: readonly CareerEntry[];
-  clubs: ReadonlyMap<string, { name: string }>;
+  clubs: { get(clubId: string): { name: string } | undefined };
 }
 
 /**

@@ -1,1 +1,2 @@
+export * from './record-map';
 export * from './schemas';

@@ -10,6 +10,7 @@ import { noteSchema } from '../notes';
 import { permitSchema } from '../permits';
 import { agentSchema } from '../team';
 import { todoSchema } from '../todos';
+import type { RecordMap } from './record-map';
 
 export const MAX_SYNC_TIMEOUT_SECONDS = 10;
 
@@ -43,7 +44,7 @@ export type RecordTypes = {
 };
 
 /** Every replicated record, by collection and id. */
-export type Replica = { [Name in CollectionName]: ReadonlyMap<string, RecordTypes[Name]> };
+export type Replica = { [Name in CollectionName]: RecordMap<RecordTypes[Name]> };
 
 /** Unchanged collections are omitted. An id in `deletedIds` overrides its entry in `records`. */
 export interface ChangeSet {

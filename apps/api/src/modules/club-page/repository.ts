@@ -1,10 +1,12 @@
 import {
   type Agent,
   type ClubList,
-  getContractEndsByClientId,
+  type ContractSummary,
+  getLatestContractEnd,
   groupItems,
   type ProfileSource,
   type Submission,
+  summarizeContracts,
 } from '@openside/domain';
 import { and, eq, getTableColumns, gt, inArray } from 'drizzle-orm';
 
@@ -73,10 +75,10 @@ export function findListSubmissions(
     .where(eq(listEntries.listId, listId));
 }
 
-async function findContractEnds(
+async function findContractsByClientId(
   executor: QueryExecutor,
   clientIds: string[],
-): Promise<Map<string, string>> {
+): Promise<Map<string, ContractSummary[]>> {
   const contractRows = await executor
     .select()
     .from(contracts)
@@ -86,8 +88,10 @@ async function findContractEnds(
     .select()
     .from(contractOptions)
     .where(inArray(contractOptions.contractId, contractIds));
-  const optionsByContractId = groupItems(optionRows, ({ contractId }) => contractId);
-  return getContractEndsByClientId(contractRows, optionsByContractId);
+  return groupItems(
+    summarizeContracts(contractRows, optionRows),
+    ({ contract }) => contract.clientId,
+  );
 }
 
 /** Loads the records behind each player's profile, in list order, with a fixed number of queries. */
@@ -97,8 +101,8 @@ export async function findProfileSources(
 ): Promise<ProfileSource[]> {
   const listedClients = await findListedClients(executor, listId);
   const clientIds = listedClients.map(({ id }) => id);
-  const [contractEnds, eligibilityRows, careerRows] = await Promise.all([
-    findContractEnds(executor, clientIds),
+  const [contractsByClientId, eligibilityRows, careerRows] = await Promise.all([
+    findContractsByClientId(executor, clientIds),
     executor.select().from(eligibilities).where(inArray(eligibilities.clientId, clientIds)),
     executor.select().from(careerEntries).where(inArray(careerEntries.clientId, clientIds)),
   ]);
@@ -116,7 +120,7 @@ export async function findProfileSources(
   const careerEntriesByClientId = groupItems(careerRows, ({ clientId }) => clientId);
   return listedClients.map((client) => ({
     client,
-    contractEnd: contractEnds.get(client.id) ?? null,
+    contractEnd: getLatestContractEnd(contractsByClientId.get(client.id) ?? []),
     eligibilities: eligibilitiesByClientId.get(client.id) ?? [],
     careerEntries: careerEntriesByClientId.get(client.id) ?? [],
     clubs: clubsById,

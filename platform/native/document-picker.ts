@@ -1,7 +1,9 @@
 import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { DocumentPicker, PickedFile } from '../document-picker';
+import { deleteTemporaryEntry, resetCacheDirectory } from './cache-directory';
 
 declare global {
   interface FormData {
@@ -22,21 +24,21 @@ function toPickedFile({ uri, name, size, mimeType }: DocumentPickerAsset): Picke
       body.append('file', { uri, name, type: mimeType ?? 'application/octet-stream' });
       return body;
     },
-    deleteCopy() {
-      // Android returns the provider's content:// URI, which is the user's original.
-      if (!uri.startsWith('file://')) return;
-      try {
-        new File(uri).delete();
-      } catch {
-        // The copy is in the iOS temporary directory, which the system also purges.
-      }
-    },
+    deleteCopy: () => deleteTemporaryEntry(new File(uri)),
   };
 }
 
-export const nativeDocumentPicker: DocumentPicker = {
-  async pickFile(mimeTypes) {
-    const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: false });
-    return assets?.[0] ? toPickedFile(assets[0]) : null;
-  },
-};
+export function createDocumentPicker(): DocumentPicker {
+  // expo-document-picker writes its copies to this directory and never deletes them.
+  resetCacheDirectory('DocumentPicker');
+
+  return {
+    async pickFile(mimeTypes) {
+      // React Native on Android takes Content-Length from `InputStream.available()`, which is wrong
+      // for a streamed content:// URI. On iOS the system has already made a temporary copy.
+      const copyToCacheDirectory = Platform.OS === 'android';
+      const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory });
+      return assets?.[0] ? toPickedFile(assets[0]) : null;
+    },
+  };
+}

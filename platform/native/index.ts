@@ -9,7 +9,7 @@ import type { PlatformAdapters } from '../adapters';
 import { nativeBiometrics } from './biometrics';
 import { createDateTimePicker } from './date-time-picker';
 import { createConnectivity, nativeAppState, nativeLinking, systemClock } from './device';
-import { nativeDocumentPicker } from './document-picker';
+import { createDocumentPicker } from './document-picker';
 import { DocumentWebView } from './document-web-view';
 import { createNotifications } from './notifications';
 import { enableScreenPrivacy } from './screen-privacy';
@@ -32,7 +32,7 @@ export function createNativeAdapters(): PlatformAdapters {
     clock: systemClock,
     connectivity: createConnectivity(),
     dateTimePicker: createDateTimePicker(),
-    documentPicker: nativeDocumentPicker,
+    documentPicker: createDocumentPicker(),
     keyValueStorage: AsyncStorage,
     linking: nativeLinking,
     notifications: createNotifications(),

@@ -1,8 +1,9 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
 import type { Sharing } from '../sharing';
+import { deleteTemporaryEntry, resetCacheDirectory } from './cache-directory';
 
 /**
  * On Android `shareAsync` resolves when the chooser's activity returns, and the receiving app may
@@ -10,18 +11,8 @@ import type { Sharing } from '../sharing';
  */
 const ANDROID_DELETION_DELAY_MS = 10 * 60_000;
 
-function deleteDirectory(directory: Directory): void {
-  try {
-    if (directory.exists) directory.delete();
-  } catch {
-    // The next launch tries again, and the system also purges the cache directory.
-  }
-}
-
 export function createSharing(): Sharing {
-  const sharedDirectory = new Directory(Paths.cache, 'shared-files');
-  // Removes the files of a process that ended before deleting them.
-  deleteDirectory(sharedDirectory);
+  const sharedDirectory = resetCacheDirectory('shared-files');
 
   return {
     async shareText(title, text) {
@@ -37,9 +28,9 @@ export function createSharing(): Sharing {
         await shareAsync(file.uri, { mimeType });
       } finally {
         if (Platform.OS === 'android') {
-          setTimeout(() => deleteDirectory(directory), ANDROID_DELETION_DELAY_MS);
+          setTimeout(() => deleteTemporaryEntry(directory), ANDROID_DELETION_DELAY_MS);
         } else {
-          deleteDirectory(directory);
+          deleteTemporaryEntry(directory);
         }
       }
     },

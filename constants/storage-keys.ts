@@ -21,7 +21,7 @@ export function getCacheChunkKey(collection: string, chunkIndex: number): string
 
 /** Returns the key of a value that belongs to one agent and outlives his session. */
 export function getAgentKey(
-  name: 'offline-queue' | 'reminder-settings' | 'reminder-log',
+  name: 'note-drafts' | 'offline-queue' | 'reminder-settings' | 'reminder-log',
   agentId: string,
 ): string {
   return `${name}.v1.${agentId}`;

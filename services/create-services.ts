@@ -10,6 +10,7 @@ import { type CoreServices, createCoreServices } from './core-services';
 import { createDocumentService, type DocumentService } from './documents/document-service';
 import { createImportService, type ImportService } from './import-service';
 import { createListService, type ListService } from './list-service';
+import { watchNoteDrafts } from './note-draft-service';
 import { createReminderService, type ReminderService } from './reminders/reminder-service';
 import { createTeamService, type TeamService } from './team-service';
 
@@ -47,6 +48,7 @@ export function startServices(services: Services): Unsubscribe {
   const { adapters, stores } = services;
   const subscriptions = [
     watchCalendarDate(services),
+    watchNoteDrafts(services),
     services.lock.startWatching(),
     services.inviteLinks.startWatching(),
     services.reminders.startWatching(),

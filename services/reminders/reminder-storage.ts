@@ -5,11 +5,11 @@ import {
   type ReminderSettings,
   reminderSettingsSchema,
 } from '@openside/domain';
-import type { z } from 'zod';
 
 import { getAgentKey } from '@/constants/storage-keys';
 
 import type { ServiceContext } from '../service-context';
+import { readStoredValue } from '../storage-reads';
 import { reportStorageWrite } from '../storage-writes';
 
 const EMPTY_LOG: ReminderLog = { deliveredEntries: [], scheduledEntries: [] };
@@ -31,15 +31,6 @@ export function createReminderStorage({
   /** Prevents repeated reminders until the next launch when the storage is full. */
   const logsByAgentId = new Map<string, ReminderLog>();
 
-  async function readValue<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | null> {
-    try {
-      const json = await keyValueStorage.getItem(key);
-      return json === null ? null : schema.parse(JSON.parse(json));
-    } catch {
-      return null;
-    }
-  }
-
   function storeValue(key: string, value: object): Promise<boolean> {
     return reportStorageWrite(stores, keyValueStorage.setItem(key, JSON.stringify(value)));
   }
@@ -47,7 +38,10 @@ export function createReminderStorage({
   return {
     async readSettings(agentId) {
       const key = getAgentKey('reminder-settings', agentId);
-      return (await readValue(key, reminderSettingsSchema)) ?? DEFAULT_REMINDER_SETTINGS;
+      return (
+        (await readStoredValue(keyValueStorage, key, reminderSettingsSchema)) ??
+        DEFAULT_REMINDER_SETTINGS
+      );
     },
     async storeSettings(agentId, settings) {
       await storeValue(getAgentKey('reminder-settings', agentId), settings);
@@ -55,7 +49,9 @@ export function createReminderStorage({
     async readLog(agentId) {
       const key = getAgentKey('reminder-log', agentId);
       const log =
-        logsByAgentId.get(agentId) ?? (await readValue(key, reminderLogSchema)) ?? EMPTY_LOG;
+        logsByAgentId.get(agentId) ??
+        (await readStoredValue(keyValueStorage, key, reminderLogSchema)) ??
+        EMPTY_LOG;
       logsByAgentId.set(agentId, log);
       return log;
     },

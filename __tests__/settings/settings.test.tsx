@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { TEST_PASSWORD } from '@/apps/api/test/constants';
+import { getAgentKey } from '@/constants/storage-keys';
 import { THEME_COLORS } from '@/constants/theme';
-import { lockApp, SIGN_IN_TITLE, submitCredentials } from '@/test/auth-interactions';
-import { enterText, pressButton, pressTab } from '@/test/interactions';
+import { lockApp, setAppState, SIGN_IN_TITLE, submitCredentials } from '@/test/auth-interactions';
+import { enterText, openClient, pressButton, pressTab } from '@/test/interactions';
 import { launchApp, relaunchApp, waitForToday } from '@/test/render-app';
 import { setUpTestApi } from '@/test/test-api';
 
@@ -46,6 +47,21 @@ test('a changed name shows on the profile card', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Paul Marin')).toBeVisible();
+});
+
+test('a name changed elsewhere while the editor is open is a conflict', async () => {
+  await pressButton('Settings');
+  await pressButton('Change name');
+  await enterText('Your name', 'Paul Marin');
+  await agent.put(`/agents/${agent.agent.id}`, {
+    name: 'Paul Roux',
+    updatedAt: agent.agent.updatedAt,
+  });
+  await screen.findByText('Paul Roux', { includeHiddenElements: true });
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Updated by someone else – reloaded')).toBeVisible();
 });
 
 test('a changed password is accepted by the server', async () => {
@@ -100,4 +116,62 @@ test('signing out from the lock screen with a pending edit asks first', async ()
   await pressButton('Sign out');
 
   expect(await screen.findByText('Sign out with 1 edit not synced?')).toBeVisible();
+});
+
+describe('a note draft', () => {
+  const draft = 'Half a sentence';
+
+  async function openComposer() {
+    await openClient('Léo Barrère', 'Notes');
+    return screen.findByLabelText('New note');
+  }
+
+  async function forceSignOut() {
+    await agent.post('/auth/logout');
+    setAppState(device, 'active');
+    await screen.findByText(SIGN_IN_TITLE);
+  }
+
+  function getStoredDrafts() {
+    return device.keyValueStorage.values.get(getAgentKey('note-drafts', agent.agent.id));
+  }
+
+  beforeEach(async () => {
+    await agent.createClient();
+    await openComposer();
+    await enterText('New note', draft);
+  });
+
+  test('is stored after a pause in typing', async () => {
+    await waitFor(() => expect(getStoredDrafts()).toContain(draft));
+  });
+
+  test('is stored at once in the background', () => {
+    setAppState(device, 'background');
+
+    expect(getStoredDrafts()).toContain(draft);
+  });
+
+  test('survives a restart', async () => {
+    relaunchApp(device);
+
+    expect(await openComposer()).toHaveDisplayValue(draft);
+  });
+
+  test('survives a forced sign-out', async () => {
+    await forceSignOut();
+
+    await submitCredentials(agent.agent.email);
+
+    expect(await openComposer()).toHaveDisplayValue(draft);
+  });
+
+  test('is not shown to another agent on the device', async () => {
+    const colleague = await api.createAgent();
+    await forceSignOut();
+
+    await submitCredentials(colleague.agent.email);
+
+    expect(await openComposer()).toHaveDisplayValue('');
+  });
 });

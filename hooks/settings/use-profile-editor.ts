@@ -1,16 +1,15 @@
 import { profileSchema } from '@openside/domain';
 
-import { type EditorOf, useEditor } from '../forms/use-editor';
+import type { EditorOf } from '../forms/use-editor';
+import { useRecordEditor } from '../forms/use-record-editor';
 import { useCurrentAgent } from '../use-current-agent';
-import { useServices } from '../use-services';
 
 export function useProfileEditor(): EditorOf<typeof profileSchema> {
-  const { feedback, records } = useServices();
-  const { id, name, updatedAt } = useCurrentAgent();
-  return useEditor({
+  return useRecordEditor({
+    collection: 'agents',
     schema: profileSchema,
-    initialValues: { name },
-    saveValues: (values) => records.updateRecord('agents', { ...values, id, updatedAt }),
-    onSaved: () => feedback.showSuccess('Name saved'),
+    noun: 'Name',
+    recordId: useCurrentAgent().id,
+    getValues: (agent) => ({ name: agent?.name ?? '' }),
   });
 }

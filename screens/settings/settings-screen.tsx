@@ -10,6 +10,7 @@ import { ReminderSettings } from '@/components/reminders/reminder-settings';
 import { SettingsRow } from '@/components/settings/settings-row';
 import { AgentProfileCard } from '@/components/team/agent-profile-card';
 import { useSettingsScreen } from '@/hooks/settings/use-settings-screen';
+import { useReplicaStatus } from '@/hooks/sync/use-sync-status';
 import type { StackScreenProps } from '@/navigation/param-lists';
 import { toChoices } from '@/utils/choices';
 
@@ -18,6 +19,7 @@ const APPEARANCE_CHOICES = toChoices({ dark: 'Dark', light: 'Light', system: 'Sy
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactElement {
   const { agent, appearance, appVersion, handleChangeAppearance, handleSignOut } =
     useSettingsScreen();
+  const isReplicaLoaded = useReplicaStatus() === 'loaded';
 
   return (
     <Screen title="Settings" onBack={navigation.goBack}>
@@ -42,6 +44,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
               icon="person"
               title="Change name"
               subtitle="How colleagues and clubs see you"
+              disabled={!isReplicaLoaded}
               onPress={() => navigation.navigate('ProfileEditor')}
             />
             <SettingsRow

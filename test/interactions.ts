@@ -19,8 +19,8 @@ export async function enterText(label, text, queries = screen) {
   fireEvent.changeText(await queries.findByLabelText(label), text);
 }
 
-/** Sets the date or time field `label` to `value`. */
-export async function pickDate(label, value) {
+/** Sets the date or time field `label` to `value`, or to its suggested value when omitted. */
+export async function pickDate(label, value?) {
   await pressButton(label);
   await confirmPickerValue(value);
 }

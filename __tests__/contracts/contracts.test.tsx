@@ -6,6 +6,7 @@ import {
   pickDate,
   pickItem,
   pressButton,
+  pressControl,
   pressTab,
   waitForTextRemoval,
 } from '@/test/interactions';
@@ -111,6 +112,42 @@ test('using an early exit offers to terminate the contract', async () => {
   await pressButton('Terminate');
   await screen.findByText('Contract terminated');
   expect(await admin.getItems('/contracts')).toMatchObject([{ status: 'terminated' }]);
+});
+
+describe('saving an early exit in the editor', () => {
+  async function editContractWithExit(decision) {
+    const exits = [{ deadline: '2025-02-20', condition: 'Relegation', decision }];
+    await admin.createContract({ clientId, exits });
+    await launchApp(api, admin);
+    await openClient('Léo Barrère', 'Contracts');
+    await pressButton('Edit contract');
+  }
+
+  test('as Used offers to terminate the contract', async () => {
+    await editContractWithExit('pending');
+    await pressControl('radio', 'Used');
+    await pressButton('Save');
+    await pressButton('Terminate');
+    await screen.findByText('Contract terminated');
+    expect(await admin.getItems('/contracts')).toMatchObject([{ status: 'terminated' }]);
+    expect(screen.queryByText('Update the current club?')).not.toBeOnTheScreen();
+  });
+
+  test('that was already used does not offer it again', async () => {
+    await editContractWithExit('used');
+    await pressButton('Save');
+    await screen.findByText('Update the current club?');
+    expect(screen.queryByText('Terminate the contract?')).not.toBeOnTheScreen();
+  });
+});
+
+test('the suggested end date follows the chosen start date', async () => {
+  await launchApp(api, admin);
+  await openClient('Léo Barrère', 'Contracts');
+  await pressButton('Add contract');
+  await pickDate('Start date', '2026-07-01');
+  await pickDate('Guaranteed end');
+  expect(await screen.findByText('30 Jun 2027')).toBeOnTheScreen();
 });
 
 test('an extension exercised without an end date asks for it', async () => {

@@ -9,6 +9,7 @@ import {
 } from '@openside/domain';
 
 import { useServices } from '../use-services';
+import { offerTermination } from './offer-termination';
 
 interface ClauseDecisions {
   decideOption(option: ContractOption, decision: OptionDecision): Promise<void>;
@@ -21,7 +22,8 @@ interface ClauseDecisions {
 }
 
 export function useClauseDecisions(): ClauseDecisions {
-  const { feedback, records, stores, sync } = useServices();
+  const services = useServices();
+  const { feedback, records } = services;
 
   function decideOption(option: ContractOption, decision: OptionDecision): Promise<void> {
     return feedback.runAction(
@@ -37,32 +39,12 @@ export function useClauseDecisions(): ClauseDecisions {
     );
   }
 
-  async function offerTermination(contractId: string): Promise<void> {
-    const isConfirmed = await feedback.requestConfirmation({
-      title: 'Terminate the contract?',
-      message:
-        'The early exit is used. A terminated contract has no further deadlines or reminders.',
-      confirmLabel: 'Terminate',
-      cancelLabel: 'Keep active',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    // The decision advanced the contract's version on the server.
-    await sync.refreshReplica();
-    const contract = stores.records.getState().replica.contracts.get(contractId);
-    if (!contract) return;
-    await feedback.runAction(
-      () => records.updateRecord('contracts', { ...contract, status: 'terminated' }),
-      () => feedback.showSuccess('Contract terminated'),
-    );
-  }
-
   function decideExit(exit: EarlyExit, decision: ExitDecision): Promise<void> {
     return feedback.runAction(
       () => records.updateRecord('exits', { ...exit, decision }),
       (savedExit) =>
         decision === 'used'
-          ? offerTermination(exit.contractId)
+          ? offerTermination(services, exit.contractId)
           : feedback.showToast({
               tone: 'success',
               message: `Early exit ${decision}`,

@@ -1,4 +1,6 @@
 import {
+  addDays,
+  type CalendarDate,
   compareStrings,
   type Contract,
   contractInputSchema,
@@ -8,9 +10,11 @@ import {
   findOverlappingContract,
   getClientName,
   getContractPhase,
+  getNextSeasonEnd,
   type Replica,
   summarizeContract,
 } from '@openside/domain';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -23,6 +27,8 @@ import type { EditorOf } from '../forms/use-editor';
 import { useRecordEditor } from '../forms/use-record-editor';
 import { useRecord } from '../use-replica';
 import { useServices } from '../use-services';
+import { useToday } from '../use-today';
+import { offerTermination } from './offer-termination';
 
 type ContractValues = z.input<typeof contractInputSchema>;
 
@@ -31,6 +37,10 @@ export interface ContractEditor extends EditorOf<typeof contractInputSchema> {
   /** The club of another active contract that overlaps the entered dates. */
   overlappingClubName: string | undefined;
   hasSalary: boolean;
+  /** The next 1 July. */
+  suggestedStartDate: CalendarDate;
+  /** The first 30 June after the chosen start date, or else after the suggested one. */
+  suggestedEndDate: CalendarDate;
 }
 
 function summarizeStoredContract(contract: Contract, replica: Replica): ContractSummary {
@@ -67,11 +77,18 @@ function getNewValues(clientId: string, replica: Replica): ContractValues {
   };
 }
 
+function getUsedExitIds(contractId: string | undefined, replica: Replica): string[] {
+  const exits = selectExitsByContractId(replica).get(contractId ?? '') ?? [];
+  return exits.filter(({ decision }) => decision === 'used').map(({ id }) => id);
+}
+
 async function offerCurrentClubUpdate(
   { stores, feedback, records }: Services,
-  contract: Contract,
+  contractId: string,
 ): Promise<void> {
   const { replica } = stores.records.getState();
+  const contract = replica.contracts.get(contractId);
+  if (!contract) return;
   const client = replica.clients.get(contract.clientId);
   const club = replica.clubs.get(contract.clubId);
   const phase = getContractPhase(
@@ -99,6 +116,18 @@ export function useContractEditor({
 }: StackParamList['ContractEditor']): ContractEditor {
   const services = useServices();
   const client = useRecord('clients', clientId);
+  const suggestedStartDate = addDays(getNextSeasonEnd(useToday()), 1);
+  const [initialUsedExitIds] = useState(() =>
+    getUsedExitIds(contractId, services.stores.records.getState().replica),
+  );
+
+  async function handleSaved({ id, status }: Contract): Promise<void> {
+    const usedExitIds = getUsedExitIds(id, services.stores.records.getState().replica);
+    const hasNewlyUsedExit = usedExitIds.some((exitId) => !initialUsedExitIds.includes(exitId));
+    if (hasNewlyUsedExit && status === 'active') await offerTermination(services, id);
+    await offerCurrentClubUpdate(services, id);
+  }
+
   const editor = useRecordEditor({
     collection: 'contracts',
     schema: contractInputSchema,
@@ -107,7 +136,7 @@ export function useContractEditor({
     getValues: (contract, replica) =>
       contract ? getStoredValues(contract, replica) : getNewValues(clientId, replica),
     deletionWarning: 'Its options, early exits and reminders are deleted too.',
-    onSaved: (contract) => offerCurrentClubUpdate(services, contract),
+    onSaved: handleSaved,
   });
 
   const [startDate, endDate, salary] = useWatch({
@@ -125,5 +154,7 @@ export function useContractEditor({
     clientName: client && getClientName(client),
     overlappingClubName: useRecord('clubs', overlap?.contract.clubId)?.name,
     hasSalary: typeof salary === 'number',
+    suggestedStartDate,
+    suggestedEndDate: getNextSeasonEnd(addDays(startDate || suggestedStartDate, 1)),
   };
 }

@@ -1,4 +1,3 @@
-import { addDays, getNextSeasonEnd } from '@openside/domain';
 import type { ReactElement } from 'react';
 
 import { ClubField } from '@/components/clubs/club-field';
@@ -10,7 +9,6 @@ import { OptionField } from '@/components/forms/option-field';
 import { NumberField } from '@/components/forms/text-field';
 import { CONTRACT_STATUS_LABELS, CURRENCY_CODES } from '@/constants/labels/contracts';
 import { useContractEditor } from '@/hooks/contracts/use-contract-editor';
-import { useToday } from '@/hooks/use-today';
 import type { StackScreenProps } from '@/navigation/param-lists';
 import { toChoices } from '@/utils/choices';
 
@@ -18,7 +16,6 @@ const CURRENCY_CHOICES = CURRENCY_CODES.map((code) => ({ value: code, label: cod
 
 export function ContractEditorScreen({ route }: StackScreenProps<'ContractEditor'>): ReactElement {
   const editor = useContractEditor(route.params);
-  const seasonEnd = getNextSeasonEnd(useToday());
   const { control } = editor.form;
   const isNew = route.params.contractId === undefined;
 
@@ -33,13 +30,13 @@ export function ContractEditorScreen({ route }: StackScreenProps<'ContractEditor
         control={control}
         name="startDate"
         label="Start date"
-        suggestedDate={addDays(seasonEnd, 1)}
+        suggestedDate={editor.suggestedStartDate}
       />
       <DateField
         control={control}
         name="guaranteedEndDate"
         label="Guaranteed end"
-        suggestedDate={seasonEnd}
+        suggestedDate={editor.suggestedEndDate}
       />
       {editor.overlappingClubName && (
         <Banner

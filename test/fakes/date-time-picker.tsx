@@ -12,14 +12,17 @@ export function createFakeDateTimePicker() {
   if (Platform.OS === 'ios') return { kind: 'inline', InlinePicker };
   return {
     kind: 'dialog',
-    openDialog: (_mode, _value, onClose) => void (closeDialog = onClose),
+    openDialog(_mode, initialValue, onClose) {
+      closeDialog = (value = initialValue) => onClose(value);
+    },
     dismissDialog: () => closeDialog(null),
   };
 }
 
-/** Confirms `value` in the date or time picker that is open. */
+/** Confirms `value`, or the initial value when omitted, in the date or time picker that is open. */
 export async function confirmPickerValue(value) {
-  if (Platform.OS === 'android') return act(() => closeDialog(value));
-  fireEvent.changeText(await screen.findByLabelText('Picker value'), value);
+  if (Platform.OS === 'android') return act(async () => closeDialog(value));
+  const picker = await screen.findByLabelText('Picker value');
+  if (value) fireEvent.changeText(picker, value);
   fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 }

@@ -47,6 +47,35 @@ describe('to-dos', () => {
     );
   });
 
+  test('a completed to-do can be unchecked under Done', async () => {
+    await admin.createTodo({ done: true });
+    await launchApp(api, admin);
+    await pressButton('Done (1)');
+    await pressControl('checkbox', 'Call the club');
+    await waitFor(async () =>
+      expect(await admin.getItems('/todos')).toMatchObject([{ done: false }]),
+    );
+  });
+
+  test('Done starts with the ten latest to-dos', async () => {
+    for (let index = 0; index <= 10; index += 1) {
+      await admin.createTodo({ text: `Call ${index}`, done: true });
+    }
+    await launchApp(api, admin);
+    await pressButton('Done (11)');
+    const checkboxes = screen.getAllByRole('checkbox', { checked: true });
+    expect(checkboxes).toHaveLength(10);
+    expect(checkboxes[0]).toHaveAccessibleName('Call 10');
+  });
+
+  test('an archived client is labelled', async () => {
+    const { id: clientId } = await admin.createClient();
+    await admin.createTodo({ clientId, dueDate: '2025-03-01' });
+    await admin.delete(`/clients/${clientId}`);
+    await launchApp(api, admin);
+    expect(screen.getByRole('button', { name: 'Call the club' })).toHaveTextContent(/Archived/);
+  });
+
   test('future and undated to-dos are collapsed under Later', async () => {
     await admin.createTodo({ dueDate: '2025-03-02' });
     await admin.createTodo({ dueDate: null });
@@ -115,6 +144,14 @@ describe('feed', () => {
     await pressButton('Notes');
     await waitForTextRemoval('Send footage');
     expect(screen.getByText('Called the coach')).toBeOnTheScreen();
+  });
+
+  test('on a phone, the feed is not mounted behind the agenda', async () => {
+    setWindowSize('phone');
+    await launchApp(api, admin);
+    expect(
+      screen.queryByText('List opened', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
   });
 
   test('on a phone, a note in the Feed segment opens its client’s notes', async () => {

@@ -17,17 +17,17 @@ import { joinDetails } from '@/utils/format';
 
 interface TodoRowProps {
   item: TodoItem;
-  onComplete(todo: Todo): unknown;
+  onToggle(todo: Todo): unknown;
 }
 
 export function TodoRow({
   item: { record: todo, isPending },
-  onComplete,
+  onToggle,
 }: TodoRowProps): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const client = useRecord('clients', todo.clientId);
-  const isOverdue = todo.dueDate !== null && todo.dueDate < today;
+  const isOverdue = !todo.done && todo.dueDate !== null && todo.dueDate < today;
   const details = joinDetails(
     todo.dueDate !== null && todo.dueDate > today && formatDate(todo.dueDate),
     client && getClientName(client),
@@ -37,18 +37,20 @@ export function TodoRow({
     <Row gap="xs" style={styles.row}>
       <Touchable
         role="checkbox"
-        aria-checked={false}
+        aria-checked={todo.done}
         aria-label={todo.text}
-        onPress={() => onComplete(todo)}
+        onPress={() => onToggle(todo)}
       >
-        <CheckMark isChecked={false} />
+        <CheckMark isChecked={todo.done} />
       </Touchable>
       <Touchable
         accessibilityHint="Edits the to-do"
         style={styles.content}
         onPress={() => navigation.navigate('TodoEditor', { todoId: todo.id })}
       >
-        <Text numberOfLines={3}>{todo.text}</Text>
+        <Text color={todo.done ? 'textSecondary' : 'textPrimary'} numberOfLines={3}>
+          {todo.text}
+        </Text>
         <Row gap="xs" wrap>
           {isPending && <Badge variant="tag" label="Pending" tone="warning" />}
           {isOverdue && <Badge variant="tag" label="Overdue" tone="error" />}
@@ -57,6 +59,7 @@ export function TodoRow({
               {details}
             </Text>
           )}
+          {client?.archived && <Badge variant="tag" label="Archived" tone="warning" />}
         </Row>
       </Touchable>
       {client && (

@@ -6,9 +6,27 @@ import { Icon, IconTile } from '@/components/primitives/icon';
 import { ListRow, RowGroup } from '@/components/primitives/list-row';
 import { Section } from '@/components/primitives/section';
 import { type TodoItem, useTodos } from '@/hooks/todos/use-todos';
-import { useDisclosure } from '@/hooks/use-disclosure';
+import { type Disclosure, useDisclosure } from '@/hooks/use-disclosure';
+import { useVisibleItems } from '@/hooks/use-visible-items';
 
 import { TodoRow } from './todo-row';
+
+const INITIAL_DONE_COUNT = 10;
+
+function GroupHeader({ title, group }: { title: string; group: Disclosure }): ReactElement {
+  return (
+    <ListRow
+      title={title}
+      titleColor="textSecondary"
+      aria-expanded={group.isOpen}
+      trailing={
+        <Icon name={group.isOpen ? 'chevron-up' : 'chevron-down'} size="sm" color="textSecondary" />
+      }
+      hasChevron={false}
+      onPress={group.handleToggle}
+    />
+  );
+}
 
 interface TodoSectionProps {
   /** True when a deadline of one of the agent's own clients is today or overdue. */
@@ -17,11 +35,13 @@ interface TodoSectionProps {
 
 export function TodoSection({ hasDeadlineDue }: TodoSectionProps): ReactElement {
   const navigation = useNavigation();
-  const { dueItems, laterItems, completeTodo } = useTodos();
+  const { dueItems, laterItems, doneItems, toggleTodo } = useTodos();
   const later = useDisclosure();
+  const done = useDisclosure();
+  const donePage = useVisibleItems(doneItems, INITIAL_DONE_COUNT);
 
   function renderRow(item: TodoItem): ReactElement {
-    return <TodoRow key={item.record.id} item={item} onComplete={completeTodo} />;
+    return <TodoRow key={item.record.id} item={item} onToggle={toggleTodo} />;
   }
 
   return (
@@ -55,22 +75,14 @@ export function TodoSection({ hasDeadlineDue }: TodoSectionProps): ReactElement 
             />
           ))}
         {laterItems.length > 0 && (
-          <ListRow
-            title={`Later (${laterItems.length})`}
-            titleColor="textSecondary"
-            aria-expanded={later.isOpen}
-            trailing={
-              <Icon
-                name={later.isOpen ? 'chevron-up' : 'chevron-down'}
-                size="sm"
-                color="textSecondary"
-              />
-            }
-            hasChevron={false}
-            onPress={later.handleToggle}
-          />
+          <GroupHeader title={`Later (${laterItems.length})`} group={later} />
         )}
         {later.isOpen && laterItems.map(renderRow)}
+        {doneItems.length > 0 && <GroupHeader title={`Done (${doneItems.length})`} group={done} />}
+        {done.isOpen && donePage.visibleItems.map(renderRow)}
+        {done.isOpen && donePage.hiddenCount > 0 && (
+          <Button label="Show more" variant="plain" compact onPress={donePage.showMore} />
+        )}
       </RowGroup>
     </Section>
   );

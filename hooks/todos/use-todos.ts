@@ -15,12 +15,22 @@ interface Todos {
   dueItems: TodoItem[];
   /** Future ones by date, then undated ones. */
   laterItems: TodoItem[];
-  completeTodo(todo: Todo): Promise<void>;
+  /** Latest change first. */
+  doneItems: TodoItem[];
+  toggleTodo(todo: Todo): Promise<void>;
 }
 
-function compareItems({ record: left }: TodoItem, { record: right }: TodoItem): number {
+function compareByDueDate({ record: left }: TodoItem, { record: right }: TodoItem): number {
   return (
     compareNullableStrings(left.dueDate, right.dueDate) || compareStrings(left.text, right.text)
+  );
+}
+
+/** A pending edit is the latest one, although its `updatedAt` is that of its base version. */
+function compareByLatestChange(left: TodoItem, right: TodoItem): number {
+  return (
+    Number(right.isPending) - Number(left.isPending) ||
+    compareStrings(right.record.updatedAt, left.record.updatedAt)
   );
 }
 
@@ -29,13 +39,13 @@ export function useTodos(): Todos {
   const today = useToday();
   const todos = useReplica((replica) => replica.todos);
   const pendingMutations = useStore(stores.queue, (state) => state.pendingMutations);
-  const openItems = useMemo(
-    () =>
-      overlayPendingEdits('todos', todos.values(), pendingMutations)
-        .filter(({ record }) => !record.done)
-        .sort(compareItems),
-    [todos, pendingMutations],
-  );
+  const { openItems, doneItems } = useMemo(() => {
+    const items = overlayPendingEdits('todos', todos.values(), pendingMutations);
+    return {
+      openItems: items.filter(({ record }) => !record.done).sort(compareByDueDate),
+      doneItems: items.filter(({ record }) => record.done).sort(compareByLatestChange),
+    };
+  }, [todos, pendingMutations]);
   const dueItems = openItems.filter(
     ({ record }) => record.dueDate !== null && record.dueDate <= today,
   );
@@ -56,5 +66,10 @@ export function useTodos(): Todos {
     );
   }
 
-  return { dueItems, laterItems: openItems.slice(dueItems.length), completeTodo };
+  return {
+    dueItems,
+    laterItems: openItems.slice(dueItems.length),
+    doneItems,
+    toggleTodo: (todo) => (todo.done ? reopenTodo(todo) : completeTodo(todo)),
+  };
 }

@@ -41,9 +41,12 @@ export function TodayScreen(): ReactElement {
         <Column style={[styles.agenda, !showsAgenda && styles.hidden]}>
           <AgendaPane />
         </Column>
-        <Column fill style={[isTablet && { marginLeft: -gutter }, !showsFeed && styles.hidden]}>
-          <FeedPane />
-        </Column>
+        {/* Unmounted rather than hidden: under `display: none` a FlashList measures its rows as 0. */}
+        {showsFeed && (
+          <Column fill style={isTablet && { marginLeft: -gutter }}>
+            <FeedPane />
+          </Column>
+        )}
       </Row>
     </TabScreen>
   );

@@ -39,13 +39,15 @@ export function ClientFilterPanel({ filter, onChange }: ClientFilterPanelProps):
   const {
     type,
     positions,
+    contractEndsFrom,
     contractEndsBy,
     eligibleCountry,
     jiffStatus,
     isWithoutClub,
     isArchived,
   } = filter;
-  const seasonEnd = getNextSeasonEnd(useToday());
+  const today = useToday();
+  const seasonEnd = getNextSeasonEnd(today);
   const [openPicker, setOpenPicker] = useState<'positions' | 'date' | 'country' | null>(null);
 
   function closePicker(): void {
@@ -111,6 +113,11 @@ export function ClientFilterPanel({ filter, onChange }: ClientFilterPanelProps):
         ))}
       </ChipGroup>
       <ChipGroup label="Only">
+        <Chip
+          label="Under contract"
+          isSelected={Boolean(contractEndsFrom)}
+          onPress={() => onChange({ contractEndsFrom: contractEndsFrom ? null : today })}
+        />
         <Chip
           label="Without a club"
           isSelected={isWithoutClub}

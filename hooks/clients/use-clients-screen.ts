@@ -43,6 +43,7 @@ interface ClientsScreenState {
   visibleClients: ClientSummary[];
   activeClientCount: number;
   hasClients: boolean;
+  canSelect: boolean;
   /** The checked clients in check order; null outside selection mode. */
   checkedIds: string[] | null;
   handleToggleSelectionMode(): void;
@@ -60,7 +61,10 @@ function useFilterPresets(summaries: ClientSummary[]): FilterPreset[] {
     }
     return [
       buildPreset('Players', 'neutral', { type: 'player' }),
-      buildPreset('Ending', 'warning', { contractEndsBy: addDays(today, ENDING_WINDOW_DAYS) }),
+      buildPreset('Ending', 'warning', {
+        contractEndsFrom: today,
+        contractEndsBy: addDays(today, ENDING_WINDOW_DAYS),
+      }),
       buildPreset('JIFF', 'success', { jiffStatus: 'yes' }),
       buildPreset('Free agents', 'info', { type: 'player', isWithoutClub: true }),
     ];
@@ -74,7 +78,10 @@ export function useClientsScreen(): ClientsScreenState {
   const filter = useStore(filters, (state) => state.clientFilter);
   const [query, setQuery] = useState('');
   const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS);
-  const [checkedIds, setCheckedIds] = useState<string[] | null>(null);
+  const [storedCheckedIds, setCheckedIds] = useState<string[] | null>(null);
+  // An archived client cannot join a list, so that filter suspends the selection.
+  const canSelect = summaries.length > 0 && !filter.isArchived;
+  const checkedIds = canSelect ? storedCheckedIds : null;
   const detail = useDetailSelection(
     useCallback(
       (clientId: string) => navigation.navigate('ClientDetail', { clientId }),
@@ -102,6 +109,7 @@ export function useClientsScreen(): ClientsScreenState {
       [summaries],
     ),
     hasClients: summaries.length > 0,
+    canSelect,
     checkedIds,
     handleToggleSelectionMode: () => setCheckedIds(checkedIds ? null : []),
     handlePressClient: checkedIds ? toggleClient : detail.handleOpen,

@@ -33,7 +33,7 @@ export function ClientsScreen(): ReactElement {
       )}
       actions={
         <>
-          {hasClients && (
+          {screen.canSelect && (
             <Button
               label={checkedIds ? 'Cancel' : 'Select'}
               variant="secondary"

@@ -6,6 +6,8 @@ import type { ClientType, JiffStatus } from './schemas';
 export interface ClientFilter {
   type: ClientType | null;
   positions: string[];
+  /** Inclusive. Set to today, it excludes the contracts that have already ended. */
+  contractEndsFrom?: CalendarDate | null;
   /** Inclusive. */
   contractEndsBy: CalendarDate | null;
   eligibleCountry: string | null;
@@ -18,6 +20,7 @@ export interface ClientFilter {
 export const EMPTY_CLIENT_FILTER: ClientFilter = {
   type: null,
   positions: [],
+  contractEndsFrom: null,
   contractEndsBy: null,
   eligibleCountry: null,
   jiffStatus: null,
@@ -37,6 +40,7 @@ export function filterClients(
   const {
     type,
     positions,
+    contractEndsFrom,
     contractEndsBy,
     eligibleCountry,
     jiffStatus,
@@ -52,6 +56,7 @@ export function filterClients(
       (type === null || client.type === type) &&
       (jiffStatus === null || client.jiffStatus === jiffStatus) &&
       (!isWithoutClub || client.currentClubId === null) &&
+      (!contractEndsFrom || (contractEnd !== null && contractEnd >= contractEndsFrom)) &&
       (contractEndsBy === null || (contractEnd !== null && contractEnd <= contractEndsBy)) &&
       (eligibleCountry === null || eligibleCountries.includes(eligibleCountry)) &&
       (positions.length === 0 || matchesPositions(client.positions)) &&

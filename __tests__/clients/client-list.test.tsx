@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 
+import { ListCell } from '@/components/primitives/list-cell';
 import {
   enterText,
   openClient,
@@ -75,6 +77,30 @@ test('the 30 June preset excludes a player who has signed his next contract', as
   await pressButton('Filters');
   await pressButton('30 Jun 2025');
   await expectOnlyClient('Léo Barrère');
+});
+
+test('the Ending tile excludes a contract that has already ended', async () => {
+  await admin.createContract({ clientId: barrere.id, guaranteedEndDate: '2025-03-01' });
+  await admin.createContract({ clientId: medard.id, guaranteedEndDate: '2025-02-28' });
+  await openClientsTab();
+  await pressButton('Ending, 1');
+  await expectOnlyClient('Léo Barrère');
+});
+
+test('a late layout event of a row that a search removed is ignored', async () => {
+  await openClientsTab();
+  const { onLayout } = screen.UNSAFE_getAllByType(ListCell).at(-1).findByType(View).props;
+  await enterText('Search by name', 'barrere');
+  await waitForTextRemoval('Luc MÉDARD');
+  expect(() => onLayout({ nativeEvent: { layout: { width: 400, height: 100 } } })).not.toThrow();
+});
+
+test('the Archived filter does not offer Select', async () => {
+  await openClientsTab();
+  await pressButton('Filters');
+  await pressButton('Archived');
+  await screen.findByText('0 archived clients');
+  expect(screen.queryByRole('button', { name: 'Select' })).not.toBeOnTheScreen();
 });
 
 test('the selection survives a change of search', async () => {

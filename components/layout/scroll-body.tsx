@@ -3,14 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, type RefreshControlProps, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { ListCell } from '@/components/primitives/list-cell';
 import { Column } from '@/components/primitives/stack';
 import { MAX_WIDTHS, SPACING, type SpacingToken } from '@/constants/theme';
 import { useRefresh } from '@/hooks/sync/use-sync-status';
 import { useLayout } from '@/hooks/use-layout';
 import { useColors } from '@/hooks/use-theme';
-
-/** Space between a focused field and the keyboard, for the field's error and an editor's footer. */
-const KEYBOARD_CLEARANCE = 120;
 
 function useRefreshControl(): ReactElement<RefreshControlProps> {
   const { isRefreshing, handleRefresh } = useRefresh();
@@ -38,12 +36,12 @@ export function ScrollBody({
   isRefreshable = true,
   children,
 }: ScrollBodyProps): ReactElement {
-  const { gutter, bottomPadding } = useLayout();
+  const { gutter, bottomPadding, keyboardClearance } = useLayout();
   const refreshControl = useRefreshControl();
 
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={keyboardClearance}
       keyboardShouldPersistTaps="handled"
       refreshControl={isRefreshable ? refreshControl : undefined}
       contentContainerStyle={{
@@ -72,6 +70,7 @@ export function ListBody<Item>(props: FlashListProps<Item>): ReactElement {
       // Otherwise items inserted at the top land above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={useRefreshControl()}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={ItemSeparator}
       contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: bottomPadding }}
       {...props}

@@ -18,11 +18,18 @@ interface SplitViewProps {
 export function SplitView({ list, detail, emptyDetail }: SplitViewProps): ReactElement {
   const { isWide } = useLayout();
   const colors = useColors();
+  const isListHidden = !isWide && detail !== null;
   const listStyle = isWide ? [styles.listPane, { borderColor: colors.borderDefault }] : styles.pane;
 
   return (
     <View style={styles.container}>
-      <View style={[listStyle, !isWide && detail && styles.hidden]}>{list}</View>
+      <View
+        aria-hidden={isListHidden}
+        collapsable={false}
+        style={isListHidden ? styles.hiddenList : listStyle}
+      >
+        {list}
+      </View>
       <View style={[styles.pane, styles.centered, !isWide && !detail && styles.hidden]}>
         {detail ?? emptyDetail}
       </View>
@@ -35,5 +42,7 @@ const styles = StyleSheet.create({
   listPane: { width: LIST_PANE_WIDTH, borderRightWidth: StyleSheet.hairlineWidth },
   pane: { flex: 1 },
   centered: { justifyContent: 'center' },
+  // Keeps its size: under `display: none` a FlashList measures its rows as 0 and mounts them all.
+  hiddenList: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
   hidden: { display: 'none' },
 });

@@ -4,12 +4,12 @@ import type { FeedbackState } from '@/stores/feedback-store';
 
 import { useServices } from './use-services';
 
-export function useToast(): { toast: FeedbackState['toast']; dismissToast(): void } {
-  const { stores, feedback } = useServices();
-  return {
-    toast: useStore(stores.feedback, (state) => state.toast),
-    dismissToast: feedback.dismissToast,
-  };
+export function useToast(): FeedbackState['toast'] {
+  return useStore(useServices().stores.feedback, (state) => state.toast);
+}
+
+export function useDismissToast(): () => void {
+  return useServices().feedback.dismissToast;
 }
 
 export function useDialog(): FeedbackState['dialog'] {

@@ -1,8 +1,8 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { type ReactElement, useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SheetHost } from '@/components/primitives/sheet-host';
 import { Column } from '@/components/primitives/stack';
 import { ReminderTapHandler } from '@/components/reminders/reminder-tap-handler';
 import { StatusStrips } from '@/components/sync/status-strips';
@@ -27,12 +27,12 @@ export function AppShell(): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <NavigationContainer theme={NAVIGATION_THEMES[useContext(ColorSchemeContext)]}>
-      <PortalProvider>
+      <SheetHost>
         <Column fill style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
           <StatusStrips />
           <StackNavigator />
         </Column>
-      </PortalProvider>
+      </SheetHost>
       <ReminderTapHandler />
     </NavigationContainer>
   );

@@ -34,7 +34,7 @@ export type StackParamList = {
   OpportunityEditor: { opportunityId?: string };
   AnswerEditor: { submissionId: string };
   ListDetail: { listId: string };
-  ListEditor: { listId?: string; opportunityId?: string; clientIds?: string[] };
+  ListEditor: { listId?: string; newListId?: string; opportunityId?: string; clientIds?: string[] };
   ListPreview: { listId: string };
 
   Settings: undefined;
@@ -45,8 +45,8 @@ export type StackParamList = {
   InviteEditor: undefined;
   AgentDetail: { agentId: string };
   Clubs: undefined;
-  ClubEditor: { clubId?: string; newClubId?: string };
-  CompetitionEditor: { competitionId?: string; newCompetitionId?: string };
+  ClubEditor: { clubId?: string; newClubId?: string; initialName?: string };
+  CompetitionEditor: { competitionId?: string; newCompetitionId?: string; initialName?: string };
   Import: undefined;
 };
 

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { HideableLayer } from '@/components/auth/hideable-layer';
 import { PrivacyCover } from '@/components/auth/privacy-cover';
-import { DialogHost } from '@/components/feedback/dialog-host';
+import { DialogHost, DialogUnderlay } from '@/components/feedback/dialog-host';
 import { ToastHost } from '@/components/feedback/toast-host';
 import { useIsLocked } from '@/hooks/auth/use-is-locked';
 import { SessionAgentContext } from '@/hooks/use-current-agent';
@@ -29,7 +29,9 @@ export function SessionGate(): ReactElement | null {
         <HideableLayer isHidden={isInviteOpen}>
           {session ? (
             <SessionAgentContext key={session.agent.id} value={session.agent}>
-              <AppShell />
+              <DialogUnderlay>
+                <AppShell />
+              </DialogUnderlay>
             </SessionAgentContext>
           ) : (
             !isInviteOpen && <SignInScreen />

@@ -11,6 +11,7 @@ import { startFakeNetwork } from './fakes/network';
 
 const WINDOW_SIZES = {
   phone: { width: 390, height: 844 },
+  phoneLandscape: { width: 844, height: 390 },
   tablet: { width: 820, height: 1180 },
   wide: { width: 1180, height: 820 },
 };

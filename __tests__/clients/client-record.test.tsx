@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import {
   enterText,
@@ -9,7 +10,7 @@ import {
   pressControl,
   pressTab,
 } from '@/test/interactions';
-import { launchApp } from '@/test/render-app';
+import { launchApp, setWindowSize } from '@/test/render-app';
 import { setUpTestApi } from '@/test/test-api';
 
 const api = setUpTestApi();
@@ -166,4 +167,88 @@ test('an admin is offered to delete, and not to edit, the note of another agent'
   await pressButton('Note actions');
   expect(await screen.findByRole('button', { name: 'Delete note' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Edit note' })).toBeNull();
+});
+
+describe('the new client form', () => {
+  beforeEach(async () => {
+    await launchApp(api, admin);
+    await pressTab('Clients');
+    await pressButton('New client');
+  });
+  afterEach(() => jest.useRealTimers());
+
+  function hasAncestorWithProp(text, propName, expectedValue) {
+    let element = screen.getByText(text, { includeHiddenElements: true });
+    while (element && element.props[propName] !== expectedValue) element = element.parent;
+    return element !== null;
+  }
+
+  test('announces a field error', async () => {
+    const announce = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+
+    await pressButton('Save');
+
+    const [fieldError] = await screen.findAllByRole('alert');
+    if (Platform.OS === 'android') expect(fieldError).toHaveProp('aria-live', 'polite');
+    else {
+      await waitFor(() =>
+        expect(announce).toHaveBeenCalledWith(fieldError.props.children, { queue: true }),
+      );
+    }
+  });
+
+  test('leaves its footer under the keyboard in a short window', () => {
+    setWindowSize('phoneLandscape');
+
+    expect(hasAncestorWithProp('Save', 'enabled', false)).toBe(true);
+    expect(hasAncestorWithProp('Last name', 'bottomOffset', 24)).toBe(true);
+  });
+
+  test('is hidden from TalkBack under a sheet', async () => {
+    await pressButton('Current club');
+
+    expect(hasAncestorWithProp('Save', 'aria-hidden', true)).toBe(true);
+  });
+
+  test('is hidden from TalkBack under a dialog', async () => {
+    await enterText('Last name', 'Keita');
+    await pressButton('Back');
+    await screen.findByText('Discard changes?');
+
+    expect(hasAncestorWithProp('Save', 'aria-hidden', true)).toBe(true);
+  });
+
+  /** Opens a sheet and moves it through `indexes` with no animation. Index -1 is off screen. */
+  async function moveSheet(indexes) {
+    jest.useFakeTimers();
+    await pressButton('Current club');
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
+    const { animatedIndex } = screen.UNSAFE_getByProps({ enablePanDownToClose: true }).props;
+    for (const index of indexes) animatedIndex.set(index);
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
+  }
+
+  test('closes a sheet that stays off screen', async () => {
+    await moveSheet([0, -1]);
+
+    expect(screen.queryByText('Choose a club')).not.toBeOnTheScreen();
+  });
+
+  test('keeps a sheet that is off screen only during a rotation', async () => {
+    await moveSheet([0, -1, 0]);
+
+    expect(screen.getByText('Choose a club')).toBeOnTheScreen();
+  });
+
+  test('loses its toast when a sheet opens', async () => {
+    await enterText('Last name', 'Keita');
+    await pressButton('Save');
+    await screen.findByText('Client saved');
+
+    await pressButton('More actions');
+
+    expect(
+      screen.queryByText('Client saved', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
+  });
 });

@@ -54,6 +54,22 @@ test('dropping a dragged row saves the order', async () => {
   await waitFor(async () => expect(await getStoredClientIds()).toEqual([...clientIds].reverse()));
 });
 
+test('a hold on the handle starts a drag, and a tap does not', async () => {
+  const device = await launchApp(api, agent);
+  const playHaptic = jest.spyOn(device, 'playLightHaptic');
+  await pressTab('Lists');
+  await pressButton('Hookers');
+  const handle = await findHandle('Léo Abadie');
+  playHaptic.mockClear();
+
+  fireEvent(handle, 'pressIn');
+  fireEvent.press(handle);
+  expect(playHaptic).not.toHaveBeenCalled();
+
+  fireEvent(handle, 'longPress');
+  expect(playHaptic).toHaveBeenCalledTimes(1);
+});
+
 test('the accessibility action moves a player up and saves the order', async () => {
   await openList();
   await movePlayerUp('Léo Bru');

@@ -130,6 +130,18 @@ describe('taps', () => {
     expect(await screen.findByRole('tab', { name: 'Eligibility' })).toBeSelected();
   });
 
+  test('a sheet left open does not cover the opened client', async () => {
+    const { device, notification } = await launchWithReminder();
+    await pressButton('Add to-do');
+    await pressButton('Client');
+    await screen.findByRole('button', { name: 'Close' });
+
+    device.notifications.tapNotification(notification);
+
+    await screen.findByRole('tab', { name: 'Eligibility' });
+    expect(screen.queryByRole('button', { name: 'Close' })).not.toBeOnTheScreen();
+  });
+
   test('a tap that launches the app opens its client', async () => {
     const { device, notification } = await launchWithReminder();
     screen.unmount();

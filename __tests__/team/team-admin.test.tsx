@@ -215,14 +215,26 @@ describe('clubs and competitions', () => {
     expect(await screen.findByText(/still in use/)).toBeVisible();
   });
 
-  test('a club that an admin adds from a picker becomes its value', async () => {
+  test('a competition added from a picker starts with the searched name', async () => {
+    await openTeamAdmin();
+    await pressButton('Clubs and contacts');
+    await pressButton('Add a club');
+    await pressButton('Competition');
+    await enterText('Search', 'Nationale');
+
+    await pressButton('Add a competition');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Nationale');
+  });
+
+  test('a club that an admin adds from a picker has the searched name and becomes its value', async () => {
     await launchApp(api, admin);
     await pressTab('Clients');
     await pressButton('New client');
 
     await pressButton('Current club');
+    await enterText('Search', 'US Montclair');
     await pressButton('Add a club');
-    await enterText('Name', 'US Montclair');
     await pickItem('Country', 'France');
     await pressButton('Save');
 

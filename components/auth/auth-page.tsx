@@ -9,10 +9,8 @@ import { type IconName, IconTile } from '@/components/primitives/icon';
 import { Column } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { MAX_WIDTHS, SPACING, THEME_COLORS, type Tone } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { ColorSchemeContext } from '@/hooks/use-theme';
-
-/** Space between a focused field and the keyboard, for the field's error and the submit button. */
-const KEYBOARD_CLEARANCE = 120;
 
 /** An opaque pale page over the whole window. It looks the same in both themes. */
 export function AuthBackdrop({ children }: { children: ReactNode }): ReactElement {
@@ -43,10 +41,11 @@ interface AuthPageProps {
 /** The page of the sign-in, invite and lock screens: the wordmark above one card. */
 export function AuthPage({ title, message, icon, tone, children }: AuthPageProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const { keyboardClearance } = useLayout();
   return (
     <AuthBackdrop>
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={keyboardClearance}
         keyboardShouldPersistTaps="handled"
         style={{ marginTop: top }}
         contentContainerStyle={[styles.scrollContent, { paddingBottom: bottom + SPACING.lg }]}

@@ -30,6 +30,7 @@ export function BiometricSetupStep({
           {hasFailed && (
             <Banner
               tone="warning"
+              isAnnounced
               icon="alert-circle-outline"
               title="That did not work"
               message="Try again, or skip this. Your password also unlocks Openside."

@@ -37,6 +37,7 @@ export function CredentialsStep({
       {signOutMessage ? (
         <Banner
           tone="warning"
+          isAnnounced
           icon="log-out-outline"
           title="You were signed out"
           message={signOutMessage}
@@ -56,7 +57,7 @@ export function CredentialsStep({
         label="Password"
         {...getSubmitFieldProps(form)}
       />
-      <SubmitButton form={form} label="Sign in" busyLabel="Signing in…" />
+      <SubmitButton form={form} label="Sign in" />
       <Button
         label="Forgot password?"
         variant="plain"

@@ -59,7 +59,7 @@ export function InviteAccountStep({
         isNew
         {...getSubmitFieldProps(form)}
       />
-      <SubmitButton form={form} label="Create account" busyLabel="Creating account…" />
+      <SubmitButton form={form} label="Create account" />
       <Button label="Not now" variant="plain" compact onPress={onCancel} />
     </AuthPage>
   );

@@ -37,7 +37,7 @@ export function ResetRequestStep({
         {...EMAIL_INPUT_PROPS}
         {...getSubmitFieldProps(form)}
       />
-      <SubmitButton form={form} label="Send code" busyLabel="Sending…" />
+      <SubmitButton form={form} label="Send code" />
       <Button label="Back to sign in" variant="plain" compact onPress={onCancel} />
     </AuthPage>
   );
@@ -77,7 +77,7 @@ export function ResetCodeStep({
         isNew
         {...getSubmitFieldProps(form)}
       />
-      <SubmitButton form={form} label="Set password and sign in" busyLabel="Signing in…" />
+      <SubmitButton form={form} label="Set password and sign in" />
       <Row wrap>
         <Button label="Get a new code" variant="plain" compact fill onPress={onRequestAgain} />
         <Button label="Back to sign in" variant="plain" compact fill onPress={onCancel} />

@@ -7,23 +7,17 @@ import type { AuthFormState } from '@/hooks/auth/use-auth-form';
 interface SubmitButtonProps {
   form: AuthFormState;
   label: string;
-  /** Replaces `label` during a submission, which the return key can also start. */
-  busyLabel?: string;
 }
 
 /** An authentication form's button, under the failure of its last submission. */
-export function SubmitButton({ form, label, busyLabel = label }: SubmitButtonProps): ReactElement {
+export function SubmitButton({ form, label }: SubmitButtonProps): ReactElement {
   const { errorMessage, isSubmitting, handleSubmit } = form;
   return (
     <>
       {errorMessage ? (
         <Banner tone="error" icon="alert-circle-outline" title={errorMessage} />
       ) : null}
-      <Button
-        label={isSubmitting ? busyLabel : label}
-        aria-busy={isSubmitting}
-        onPress={handleSubmit}
-      />
+      <Button label={label} isBusy={isSubmitting} onPress={handleSubmit} />
     </>
   );
 }

@@ -27,23 +27,32 @@ export function ClubField<Values extends FieldValues, Output>(
       detail: joinDetails(competition?.name, getCountryName(club.country)),
       searchKey,
     }));
-    const footer = handleAddClub ? (
-      <Button
-        label="Add a club"
-        icon="add"
-        variant="outline"
-        requiresConnection
-        onPress={() => {
-          pickerProps.onClose();
-          handleAddClub();
-        }}
+    function renderFooter(query: string): ReactElement {
+      return handleAddClub ? (
+        <Button
+          label="Add a club"
+          icon="add"
+          variant="outline"
+          requiresConnection
+          onPress={() => {
+            pickerProps.onClose();
+            handleAddClub(query);
+          }}
+        />
+      ) : (
+        <Text variant="subtitle" color="textSecondary" align="center">
+          Club missing? Ask an admin to add it.
+        </Text>
+      );
+    }
+    return (
+      <PickerSheet
+        title="Choose a club"
+        items={items}
+        renderFooter={renderFooter}
+        {...pickerProps}
       />
-    ) : (
-      <Text variant="subtitle" color="textSecondary" align="center">
-        Club missing? Ask an admin to add it.
-      </Text>
     );
-    return <PickerSheet title="Choose a club" items={items} footer={footer} {...pickerProps} />;
   }
 
   return <PickerField {...props} getValueLabel={getClubName} renderPicker={renderPicker} />;

@@ -26,20 +26,27 @@ export function CompetitionField<Values extends FieldValues, Output>(
       detail: joinDetails(`Level ${competition.level}`, getCountryName(competition.country)),
       searchKey,
     }));
-    const footer = (
-      <Button
-        label="Add a competition"
-        icon="add"
-        variant="outline"
-        requiresConnection
-        onPress={() => {
-          pickerProps.onClose();
-          handleAddCompetition();
-        }}
-      />
-    );
+    function renderFooter(query: string): ReactElement {
+      return (
+        <Button
+          label="Add a competition"
+          icon="add"
+          variant="outline"
+          requiresConnection
+          onPress={() => {
+            pickerProps.onClose();
+            handleAddCompetition(query);
+          }}
+        />
+      );
+    }
     return (
-      <PickerSheet title="Choose a competition" items={items} footer={footer} {...pickerProps} />
+      <PickerSheet
+        title="Choose a competition"
+        items={items}
+        renderFooter={renderFooter}
+        {...pickerProps}
+      />
     );
   }
 

@@ -28,6 +28,7 @@ export function FeedPane(): ReactElement {
       <ListControls>
         <ScrollView
           horizontal
+          keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.chips}
         >

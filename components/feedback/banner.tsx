@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/primitives/icon';
 import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { getTintColor, RADII, type Tone, TONE_COLORS } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { PressOptions } from '@/hooks/use-press-handler';
 import { useColors } from '@/hooks/use-theme';
 
@@ -14,12 +15,22 @@ interface BannerProps {
   icon: IconName;
   title: string;
   message?: string;
+  /** Makes VoiceOver speak `title`. Defaults to true for the error tone. */
+  isAnnounced?: boolean;
   action?: PressOptions & { label: string };
 }
 
-export function Banner({ tone, icon, title, message, action }: BannerProps): ReactElement {
+export function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  isAnnounced = tone === 'error',
+  action,
+}: BannerProps): ReactElement {
   const color = TONE_COLORS[tone];
   const backgroundColor = getTintColor(useColors()[color]);
+  useAnnouncement(isAnnounced ? title : undefined);
 
   return (
     <Row wrap justify="flex-end" aria-live="polite" style={[styles.banner, { backgroundColor }]}>

@@ -1,14 +1,20 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/primitives/button';
 import { Card } from '@/components/primitives/card';
+import { ModalUnderlay } from '@/components/primitives/modal-underlay';
 import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { MAX_WIDTHS, SPACING } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useDialog } from '@/hooks/use-feedback-state';
 import { useColors } from '@/hooks/use-theme';
+
+/** The content that the confirmation dialog covers. */
+export function DialogUnderlay({ children }: { children: ReactNode }): ReactElement {
+  return <ModalUnderlay isCovered={useDialog() !== null}>{children}</ModalUnderlay>;
+}
 
 /** Draws the confirmation dialog inside the app's view tree, so that the lock screen covers it. */
 export function DialogHost(): ReactElement | null {

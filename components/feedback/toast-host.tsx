@@ -7,7 +7,7 @@ import { Icon } from '@/components/primitives/icon';
 import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { MAX_WIDTHS, RADII, SPACING, TONE_COLORS } from '@/constants/theme';
-import { useToast } from '@/hooks/use-feedback-state';
+import { useDismissToast, useToast } from '@/hooks/use-feedback-state';
 import { TAB_BAR_CONTENT_HEIGHT, useLayout } from '@/hooks/use-layout';
 import { useColors } from '@/hooks/use-theme';
 
@@ -20,7 +20,8 @@ const TOAST_ICONS = {
 } as const;
 
 export function ToastHost(): ReactElement | null {
-  const { toast, dismissToast } = useToast();
+  const toast = useToast();
+  const dismissToast = useDismissToast();
   const colors = useColors();
   const { bottomPadding } = useLayout();
 

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { Banner } from '@/components/feedback/banner';
+import { ErrorText } from '@/components/feedback/error-text';
 import { BottomBar } from '@/components/layout/bottom-bar';
 import { Screen } from '@/components/layout/screen';
 import { ScrollBody } from '@/components/layout/scroll-body';
@@ -11,6 +12,7 @@ import { Text } from '@/components/primitives/text';
 import type { EditorState } from '@/hooks/forms/use-editor';
 import { CONFLICT_MESSAGE } from '@/hooks/forms/use-record-editor';
 import { useIsOffline } from '@/hooks/sync/use-sync-status';
+import { useLayout } from '@/hooks/use-layout';
 
 interface EditorLayoutProps {
   title: string;
@@ -32,6 +34,7 @@ export function EditorLayout({
   children,
 }: EditorLayoutProps): ReactElement {
   const navigation = useNavigation();
+  const { isShort } = useLayout();
   const isOffline = useIsOffline();
   const { handleSave, handleDelete, handleRestoreChanges, hasErrors, isDeleted } = editor;
 
@@ -57,13 +60,14 @@ export function EditorLayout({
       <ScrollBody maxWidth="form" gap="md" isRefreshable={false}>
         {children}
       </ScrollBody>
-      <KeyboardStickyView>
+      <KeyboardStickyView enabled={!isShort}>
         <BottomBar>
           {handleRestoreChanges && (
             <Banner
               tone="warning"
               icon="sync-outline"
               title={CONFLICT_MESSAGE}
+              isAnnounced
               action={{ label: 'Put my changes back', onPress: handleRestoreChanges }}
             />
           )}
@@ -72,11 +76,7 @@ export function EditorLayout({
               Saving needs a connection. What you entered stays here.
             </Text>
           )}
-          {hasErrors && (
-            <Text role="alert" variant="caption" color="statusError" align="center">
-              Check the fields marked in red.
-            </Text>
-          )}
+          {hasErrors && <ErrorText message="Check the fields marked in red." align="center" />}
           {isDeleted ? (
             <Banner
               tone="error"

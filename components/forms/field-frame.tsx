@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 
+import { ErrorText } from '@/components/feedback/error-text';
 import { Column } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 
@@ -26,11 +27,7 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps): R
         {label}
       </Text>
       {children}
-      {error ? (
-        <Text role="alert" variant="caption" color="statusError">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText message={error} /> : null}
       {hint && !error ? (
         <Text variant="caption" color="textSecondary">
           {hint}

@@ -35,14 +35,14 @@ export function AddPlayersSheet({
       items={items}
       isMultiple
       selectedValues={clientIds}
-      footer={
+      renderFooter={() => (
         <Button
           label={clientIds.length > 0 ? `Add ${formatCount(clientIds.length, 'player')}` : 'Add'}
           disabled={clientIds.length === 0}
           requiresConnection
           onPress={() => addToList({ listId: list.id, clientIds, onAdded: onClose })}
         />
-      }
+      )}
       onSelect={(clientId) => setClientIds((ids) => toggleValue(ids, clientId))}
       onClose={onClose}
     />

@@ -6,9 +6,8 @@ import { LIST_STATUS_LABELS } from '@/constants/labels/lists';
 import { type AddToListSheetProps, useAddToListSheet } from '@/hooks/lists/use-add-to-list-sheet';
 import { formatCount, joinDetails } from '@/utils/format';
 
-export function AddToListSheet(props: AddToListSheetProps): ReactElement | null {
-  const { isVisible, summaries, handleSelectList, handleCreateList } = useAddToListSheet(props);
-  if (!isVisible) return null;
+export function AddToListSheet(props: AddToListSheetProps): ReactElement {
+  const { summaries, handleSelectList, handleCreateList } = useAddToListSheet(props);
 
   return (
     <PickerSheet
@@ -24,14 +23,14 @@ export function AddToListSheet(props: AddToListSheetProps): ReactElement | null 
         searchKey,
       }))}
       selectedValues={[]}
-      footer={
+      renderFooter={() => (
         <Button
           label="New list for a club"
           icon="add"
           requiresConnection
           onPress={handleCreateList}
         />
-      }
+      )}
       onSelect={handleSelectList}
       onClose={props.onClose}
     />

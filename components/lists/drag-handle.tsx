@@ -3,10 +3,13 @@ import { type AccessibilityActionEvent, Pressable, StyleSheet } from 'react-nati
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { Icon } from '@/components/primitives/icon';
+import { DisabledTouchTarget } from '@/components/primitives/touchable';
 import { MIN_TOUCH_SIZE, OPACITIES, SPACING } from '@/constants/theme';
 import { OFFLINE_EXPLANATION, usePressHandler } from '@/hooks/use-press-handler';
 import { useAdapters } from '@/hooks/use-services';
 
+/** Longer than a tap: the list never ends a drag that starts after the touch has ended. */
+const DRAG_DELAY_MS = 200;
 const MOVE_ACTIONS = [
   { name: 'increment', label: 'Move up' },
   { name: 'decrement', label: 'Move down' },
@@ -19,7 +22,7 @@ interface DragHandleProps {
   onMove(toIndex: number): void;
 }
 
-/** Drags its row in a reorderable list. A screen reader moves the row one step at a time. */
+/** Drags its row after a short hold. A screen reader moves the row one step at a time. */
 export function DragHandle({ label, index, rowCount, onMove }: DragHandleProps): ReactElement {
   const { playLightHaptic } = useAdapters();
   const startDrag = useReorderableDrag();
@@ -44,11 +47,18 @@ export function DragHandle({ label, index, rowCount, onMove }: DragHandleProps):
       aria-disabled={isBlocked}
       accessibilityHint={isBlocked ? OFFLINE_EXPLANATION : undefined}
       accessibilityActions={MOVE_ACTIONS}
-      style={[styles.handle, isBlocked && styles.dimmed]}
+      style={({ pressed }) => [
+        styles.handle,
+        pressed && styles.pressed,
+        isBlocked && styles.dimmed,
+      ]}
       onAccessibilityAction={handleAccessibilityAction}
-      onPressIn={handlePress}
+      delayLongPress={DRAG_DELAY_MS}
+      onLongPress={handlePress}
+      onPress={isBlocked ? handlePress : undefined}
     >
       <Icon name="reorder-three-outline" size="lg" color="textSecondary" />
+      {isBlocked && <DisabledTouchTarget />}
     </Pressable>
   );
 }
@@ -60,5 +70,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  pressed: { opacity: OPACITIES.pressed },
   dimmed: { opacity: OPACITIES.disabled },
 });

@@ -6,9 +6,11 @@ import { Text } from '@/components/primitives/text';
 import { TextInput } from '@/components/primitives/text-input';
 import { useNoteComposer } from '@/hooks/notes/use-note-composer';
 import type { NoteSubject } from '@/hooks/notes/use-notes';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 export function NoteComposer(subject: NoteSubject): ReactElement {
   const { draft, error, setDraft, handlePost } = useNoteComposer(subject);
+  useAnnouncement(error);
   return (
     <Column gap="sm">
       <TextInput

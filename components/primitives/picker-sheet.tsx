@@ -7,6 +7,7 @@ import type { Choice } from '@/utils/choices';
 
 import { Button } from './button';
 import { Icon } from './icon';
+import { ListCell } from './list-cell';
 import { Divider, ListRow } from './list-row';
 import { Sheet } from './sheet';
 import { Column } from './stack';
@@ -31,8 +32,8 @@ interface PickerSheetProps extends PickerProps {
   items: readonly PickerItem[];
   /** Offers the typed text itself as the last item. */
   allowsFreeText?: boolean;
-  /** Replaces the "Done" button of a multiple picker. */
-  footer?: ReactNode;
+  /** Replaces the "Done" button of a multiple picker. `query` is the trimmed search text. */
+  renderFooter?(query: string): ReactNode;
 }
 
 function PickerContent({
@@ -40,7 +41,7 @@ function PickerContent({
   selectedValues,
   isMultiple,
   allowsFreeText,
-  footer,
+  renderFooter,
   onSelect,
   onClose,
 }: PickerSheetProps): ReactElement {
@@ -100,6 +101,7 @@ function PickerContent({
           renderScrollComponent={ScrollComponent}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
+          CellRendererComponent={ListCell}
           ItemSeparatorComponent={Divider}
           ListEmptyComponent={
             <ListRow
@@ -109,7 +111,7 @@ function PickerContent({
           }
         />
       </Column>
-      {footer ?? (isMultiple && <Button label="Done" onPress={onClose} />)}
+      {renderFooter?.(freeText) ?? (isMultiple && <Button label="Done" onPress={onClose} />)}
     </>
   );
 }

@@ -31,6 +31,7 @@ export function SegmentedControl<Value extends string>({
     >
       <ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
       >

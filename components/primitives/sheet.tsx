@@ -4,20 +4,28 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { createContext, type ReactElement, type ReactNode, useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, type ReactElement, type ReactNode, useContext, useEffect } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useDebouncedCallback } from 'use-debounce';
 
 import { MAX_WIDTHS, SPACING } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back-button';
+import { useDismissToast } from '@/hooks/use-feedback-state';
 import { useLayout } from '@/hooks/use-layout';
 import { useColors } from '@/hooks/use-theme';
 
 import { IconButton } from './button';
+import { RegisterSheetContext } from './sheet-host';
 import { Column, Row } from './stack';
 import { Text } from './text';
 
 const TALL_SNAP_POINTS = ['90%'];
+/** A rotation can leave an open sheet below the window for a few frames. */
+const OFF_SCREEN_DEBOUNCE_MS = 200;
 
 export const InsideSheetContext = createContext(false);
 
@@ -46,10 +54,27 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 }
 
 /**
- * A bottom sheet that is open while it is mounted. `children` render in a portal, which updates
- * one render late, so the state of a text input must live in a component inside the sheet.
+ * Returns the sheet's `animatedIndex`, and calls `onClose` once it has gone back to -1. The library
+ * reports only a finished closing animation, not an interrupted one or a drag that ends closed.
  */
-export function Sheet({
+function useCloseWhenOffScreen(onClose: () => void): SharedValue<number> {
+  const animatedIndex = useSharedValue(-1);
+  const handleChange = useDebouncedCallback((isOffScreen: boolean) => {
+    if (isOffScreen) onClose();
+  }, OFF_SCREEN_DEBOUNCE_MS);
+
+  useAnimatedReaction(
+    () => animatedIndex.get() <= -1,
+    (isOffScreen, wasOffScreen) => {
+      if (wasOffScreen !== null && isOffScreen !== wasOffScreen) {
+        scheduleOnRN(handleChange, isOffScreen);
+      }
+    },
+  );
+  return animatedIndex;
+}
+
+function OpenSheet({
   title,
   isTall = false,
   isContentDraggable = true,
@@ -60,8 +85,14 @@ export function Sheet({
   const { bottomPadding } = useLayout();
   const { width } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
+  const animatedIndex = useCloseWhenOffScreen(onClose);
+  const registerSheet = useContext(RegisterSheetContext);
+  const dismissToast = useDismissToast();
   useBackButton(onClose);
+  useEffect(() => registerSheet?.(), [registerSheet]);
   useEffect(() => Keyboard.dismiss(), []);
+  // On a phone the toast would cover the sheet's rows.
+  useEffect(() => dismissToast(), [dismissToast]);
 
   const content = (
     <InsideSheetContext value>
@@ -82,9 +113,15 @@ export function Sheet({
 
   return (
     <Portal>
-      <View role="dialog" aria-label={title} aria-modal style={StyleSheet.absoluteFill}>
+      <View
+        role="dialog"
+        aria-label={title}
+        aria-modal
+        style={[StyleSheet.absoluteFill, styles.container]}
+      >
         <BottomSheet
           accessible={false}
+          animatedIndex={animatedIndex}
           enablePanDownToClose
           enableContentPanningGesture={isContentDraggable}
           enableDynamicSizing={!isTall}
@@ -115,3 +152,16 @@ export function Sheet({
     </Portal>
   );
 }
+
+/**
+ * A bottom sheet that is open while it is mounted and its screen has focus. `children` render in a
+ * portal, which updates one render late, so the state of a text input must live in a component
+ * inside the sheet.
+ */
+export function Sheet(props: SheetProps): ReactElement | null {
+  return useIsFocused() ? <OpenSheet {...props} /> : null;
+}
+
+const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
+});

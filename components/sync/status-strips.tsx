@@ -8,6 +8,7 @@ import { Text } from '@/components/primitives/text';
 import { Touchable } from '@/components/primitives/touchable';
 import { type ColorToken, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useSyncStatus } from '@/hooks/sync/use-sync-status';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-theme';
 import { useToday } from '@/hooks/use-today';
 import { formatCount, formatTimestamp, joinDetails } from '@/utils/format';
@@ -21,6 +22,7 @@ interface StripProps {
 }
 
 function Strip({ color, icon, title, detail, isPressable }: StripProps): ReactElement {
+  useAnnouncement(title);
   return (
     <Row
       justify="center"

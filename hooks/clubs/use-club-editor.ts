@@ -14,7 +14,11 @@ interface ClubEditor extends EditorOf<typeof clubInputSchema> {
   handleSelectCompetition(competitionId: string): void;
 }
 
-export function useClubEditor({ clubId, newClubId }: StackParamList['ClubEditor']): ClubEditor {
+export function useClubEditor({
+  clubId,
+  newClubId,
+  initialName = '',
+}: StackParamList['ClubEditor']): ClubEditor {
   const editor = useRecordEditor({
     collection: 'clubs',
     schema: clubInputSchema,
@@ -23,7 +27,7 @@ export function useClubEditor({ clubId, newClubId }: StackParamList['ClubEditor'
     newRecordId: newClubId,
     getValues: (club) =>
       club ?? {
-        name: '',
+        name: initialName,
         country: '',
         competitionId: null,
         contactName: null,

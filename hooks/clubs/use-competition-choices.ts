@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { CompetitionSummary } from '@/stores/selectors/competitions';
 
 import { useReplica } from '../use-replica';
+import { useReservedRecordId } from '../use-reserved-record-id';
 import { useCompetitionSummaries } from './use-competition-summaries';
-import { useReservedRecordId } from './use-reserved-record-id';
 
 interface CompetitionChoices {
   summaries: CompetitionSummary[];
   getCompetitionName(competitionId: string): string;
-  handleAddCompetition(): void;
+  handleAddCompetition(initialName: string): void;
 }
 
 /** `onAdded` runs when the editor that `handleAddCompetition` opened has saved its competition. */
@@ -23,7 +23,7 @@ export function useCompetitionChoices(
   return {
     summaries: useCompetitionSummaries(),
     getCompetitionName: (competitionId) => competitions.get(competitionId)?.name ?? '',
-    handleAddCompetition: () =>
-      navigation.navigate('CompetitionEditor', { newCompetitionId: reserveId() }),
+    handleAddCompetition: (initialName) =>
+      navigation.navigate('CompetitionEditor', { newCompetitionId: reserveId(), initialName }),
   };
 }

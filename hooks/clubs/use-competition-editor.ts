@@ -8,6 +8,7 @@ import { useRecordEditor } from '../forms/use-record-editor';
 export function useCompetitionEditor({
   competitionId,
   newCompetitionId,
+  initialName = '',
 }: StackParamList['CompetitionEditor']): EditorOf<typeof competitionInputSchema> {
   return useRecordEditor({
     collection: 'competitions',
@@ -15,7 +16,7 @@ export function useCompetitionEditor({
     noun: 'Competition',
     recordId: competitionId,
     newRecordId: newCompetitionId,
-    getValues: (competition) => competition ?? { name: '', country: '', level: MIN_LEVEL },
+    getValues: (competition) => competition ?? { name: initialName, country: '', level: MIN_LEVEL },
     deletionWarning: 'A competition can be deleted only when no club plays in it.',
   });
 }

@@ -1,9 +1,9 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
 import { type ListSummary, selectListSummaries } from '@/stores/selectors/lists';
 
 import { useReplica } from '../use-replica';
+import { useReservedRecordId } from '../use-reserved-record-id';
 import { useAddToList } from './use-add-to-list';
 
 export interface AddToListSheetProps {
@@ -13,8 +13,6 @@ export interface AddToListSheetProps {
 }
 
 interface AddToListSheetState {
-  /** False while the list editor covers the screen. Leaving it unsaved returns to the sheet. */
-  isVisible: boolean;
   summaries: ListSummary[];
   handleSelectList(listId: string): void;
   handleCreateList(): void;
@@ -26,28 +24,15 @@ export function useAddToListSheet({
   onClose,
 }: AddToListSheetProps): AddToListSheetState {
   const navigation = useNavigation();
-  const isVisible = useIsFocused();
   const addToList = useAddToList();
   const summaries = useReplica(selectListSummaries);
-  const [initialListIds] = useState(() => new Set(summaries.map(({ list }) => list.id)));
-
-  const isNewListSaved =
-    !isVisible &&
-    summaries.some(
-      (summary) =>
-        !initialListIds.has(summary.list.id) &&
-        summary.clientIds.some((clientId) => clientIds.includes(clientId)),
-    );
-  const handleNewListSaved = useEffectEvent(() => {
+  // Leaving the list editor unsaved returns to the sheet.
+  const reserveListId = useReservedRecordId('lists', () => {
     onClose();
     onAdded?.();
   });
-  useEffect(() => {
-    if (isNewListSaved) handleNewListSaved();
-  }, [isNewListSaved]);
 
   return {
-    isVisible,
     summaries,
     handleSelectList: (listId) =>
       void addToList({
@@ -56,6 +41,7 @@ export function useAddToListSheet({
         onAdded: () => onAdded?.(),
         onOpenList: () => navigation.navigate('ListDetail', { listId }),
       }),
-    handleCreateList: () => navigation.navigate('ListEditor', { clientIds }),
+    handleCreateList: () =>
+      navigation.navigate('ListEditor', { newListId: reserveListId(), clientIds }),
   };
 }

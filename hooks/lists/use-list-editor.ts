@@ -69,6 +69,7 @@ export function useListEditor(params: ListEditorParams): ListEditor {
     schema: listInputSchema,
     noun: 'List',
     recordId: params.listId,
+    newRecordId: params.newListId,
     getValues: (list) => list ?? newListValues,
     onSaved: params.listId ? undefined : ({ id }) => openCreatedList(id),
   });

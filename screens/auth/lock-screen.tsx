@@ -29,6 +29,7 @@ export function LockScreen({ email }: { email: string }): ReactElement {
       {remainingAttemptCount !== null && (
         <Banner
           tone="warning"
+          isAnnounced
           icon="alert-circle-outline"
           title={`${formatCount(remainingAttemptCount, 'try', 'tries')} left before you are signed out`}
         />
@@ -41,7 +42,7 @@ export function LockScreen({ email }: { email: string }): ReactElement {
             label="Password"
             {...getSubmitFieldProps(passwordForm)}
           />
-          <SubmitButton form={passwordForm} label="Unlock" busyLabel="Checking…" />
+          <SubmitButton form={passwordForm} label="Unlock" />
         </>
       )}
       {biometricName !== null && (

@@ -1,8 +1,8 @@
 import type { CollectionName } from '@openside/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useRecord } from '../use-replica';
-import { useAdapters } from '../use-services';
+import { useRecord } from './use-replica';
+import { useAdapters } from './use-services';
 
 /**
  * Returns a function that generates the id of a record that another screen will create.

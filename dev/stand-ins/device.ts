@@ -1,5 +1,7 @@
+import { del, get, keys, set } from 'idb-keyval';
+
 import type { Connectivity, Linking } from '@/platform/device';
-import type { SecureStorage } from '@/platform/storage';
+import type { KeyValueStorage, SecureStorage } from '@/platform/storage';
 
 export const previewConnectivity: Connectivity = {
   subscribe(listener) {
@@ -22,4 +24,12 @@ export const previewSecureStorage: SecureStorage = {
   getItem: async (key) => localStorage.getItem(`secure.${key}`),
   setItem: async (key, value) => localStorage.setItem(`secure.${key}`, value),
   removeItem: async (key) => localStorage.removeItem(`secure.${key}`),
+};
+
+/** IndexedDB, because localStorage holds only about 5 MB. */
+export const previewKeyValueStorage: KeyValueStorage = {
+  getItem: async (key) => (await get<string>(key)) ?? null,
+  setItem: set,
+  removeItem: del,
+  getAllKeys: keys<string>,
 };

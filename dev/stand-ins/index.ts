@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { TextInput } from 'react-native';
 
 import type { PlatformAdapters } from '@/platform/adapters';
@@ -7,7 +6,12 @@ import { nativeAppState, systemClock } from '@/platform/native/device';
 import { version } from '../package.json';
 import { previewBiometrics } from './biometrics';
 import { previewDateTimePicker } from './date-time-picker';
-import { previewConnectivity, previewLinking, previewSecureStorage } from './device';
+import {
+  previewConnectivity,
+  previewKeyValueStorage,
+  previewLinking,
+  previewSecureStorage,
+} from './device';
 import { previewDocumentPicker } from './document-picker';
 import { PreviewDocumentWebView } from './document-web-view';
 import { createPreviewNotifications } from './notifications';
@@ -24,7 +28,7 @@ export function createPreviewAdapters(): PlatformAdapters {
     connectivity: previewConnectivity,
     dateTimePicker: previewDateTimePicker,
     documentPicker: previewDocumentPicker,
-    keyValueStorage: AsyncStorage,
+    keyValueStorage: previewKeyValueStorage,
     linking: previewLinking,
     notifications: createPreviewNotifications(),
     random: { createUuid: () => crypto.randomUUID() },

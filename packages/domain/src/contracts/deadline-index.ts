@@ -52,7 +52,7 @@ function groupActiveContracts(
 
 /** With `previousIndex`, derives again only the clients whose records differ from its replica's. */
 export function buildDeadlineIndex(replica: Replica, previousIndex?: DeadlineIndex): DeadlineIndex {
-  const clientIds = previousIndex
+  const clientIds = previousIndex?.byClientId.size
     ? findAffectedClientIds(previousIndex.replica, replica)
     : new Set(replica.clients.values().map(({ id }) => id));
   if (previousIndex && clientIds.size === 0) return { ...previousIndex, replica };

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@openside/domain';
+
 import { createFailure } from '@/services/api-result';
 import { createCoreServices } from '@/services/core-services';
 import { createDocumentViewer } from '@/services/documents/document-viewer';
@@ -5,8 +7,6 @@ import { createUploadService } from '@/services/documents/upload-service';
 import { createFakeClock } from '@/test/fakes/device';
 import { createFakeDocumentApi } from '@/test/fakes/document-api';
 import { createHeadlessAdapters } from '@/test/fakes/headless-adapters';
-
-const MINUTE_MS = 60_000;
 
 let adapters;
 let api;

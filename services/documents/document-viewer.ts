@@ -1,4 +1,4 @@
-import { DOCUMENT_LINK_LIFETIME_MS, type DocumentLink } from '@openside/domain';
+import { DOCUMENT_LINK_LIFETIME_MS, type DocumentLink, MINUTE_MS } from '@openside/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PlatformAdapters } from '@/platform/adapters';
@@ -9,7 +9,6 @@ import { getErrorMessage } from '../error-messages';
 import type { DocumentApi } from './document-api';
 
 const EXPIRY_CHECK_INTERVAL_MS = 1000;
-const MINUTE_MS = 60_000;
 
 export type ViewerState =
   | { status: 'requesting' }

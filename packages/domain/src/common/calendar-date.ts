@@ -1,10 +1,11 @@
 import dayjs from 'dayjs';
 
+import { DAY_MS } from './durations';
+
 /** A `YYYY-MM-DD` string. String order equals chronological order. */
 export type CalendarDate = string;
 
 const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Returns the calendar date of `instant` in the local time zone. */
 export function toCalendarDate(instant: Date | number | string): CalendarDate {
@@ -22,7 +23,7 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
 
 /** Returns `to - from` in days. `Date.parse` reads both as UTC, so offsets do not affect it. */
 export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
-  return (Date.parse(to) - Date.parse(from)) / MILLISECONDS_PER_DAY;
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
 export function getAge(birthDate: CalendarDate, today: CalendarDate): number {

@@ -6,8 +6,8 @@ import { NATIONALITY_COUNTRIES, SPORTING_COUNTRIES } from './countries';
 
 export const MAX_NAME_LENGTH = 200;
 export const MAX_TEXT_LENGTH = 10_000;
-export const MIN_CALENDAR_DATE = '1900-01-01';
-export const MAX_CALENDAR_DATE = '2100-12-31';
+const MIN_CALENDAR_DATE = '1900-01-01';
+const MAX_CALENDAR_DATE = '2100-12-31';
 
 export function createIdSchema(message: string): z.ZodUUID {
   return z.uuid(message).toLowerCase();

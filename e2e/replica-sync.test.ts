@@ -7,8 +7,9 @@ import { notes } from '../apps/api/src/db/tables';
 import { SYNC_PAGE_SIZE } from '../apps/api/src/modules/sync/repository';
 import { TEST_START_TIME } from '../apps/api/test/constants';
 import { setUpTestServer } from '../apps/api/test/test-server';
+import { waitUntil } from '../apps/api/test/wait-until';
 import { getCacheChunkKey, STORAGE_KEYS } from '../constants/storage-keys';
-import { queueNote, reconnectDevice, setUpDevices, waitUntil } from './simulation/device-scenario';
+import { queueNote, reconnectDevice, setUpDevices } from './simulation/device-scenario';
 import { assertReplicaEqualsDatabase } from './simulation/invariants';
 
 /** Each character takes 3 bytes in UTF-8, the most per UTF-16 code unit. */

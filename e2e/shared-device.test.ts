@@ -3,8 +3,9 @@ import { beforeEach, test } from 'node:test';
 
 import { TEST_PASSWORD } from '../apps/api/test/constants';
 import { setUpTestServer } from '../apps/api/test/test-server';
+import { waitUntil } from '../apps/api/test/wait-until';
 import { getAgentKey } from '../constants/storage-keys';
-import { queueNote, reconnectDevice, setUpDevices, waitUntil } from './simulation/device-scenario';
+import { queueNote, reconnectDevice, setUpDevices } from './simulation/device-scenario';
 import { assertReplicaEqualsDatabase } from './simulation/invariants';
 
 const server = await setUpTestServer();

@@ -1,15 +1,6 @@
 import { afterEach } from 'node:test';
-import { setTimeout } from 'node:timers/promises';
 
 import { createSimulatedDevice } from './simulated-device';
-
-const POLL_INTERVAL_MS = 5;
-const WAIT_TIMEOUT_MS = 30_000;
-
-export async function waitUntil(isSatisfied) {
-  const signal = AbortSignal.timeout(WAIT_TIMEOUT_MS);
-  while (!isSatisfied()) await setTimeout(POLL_INTERVAL_MS, undefined, { signal });
-}
 
 /** Returns a function that starts a synced device for an agent. Devices close after each test. */
 export function setUpDevices(server) {

@@ -74,6 +74,9 @@ export function createRecordFactory(sendRequest) {
         name: 'Hookers',
         ...overrides,
       }),
+    reloadList: async ({ id }) => (await factory.get(`/lists/${id}`)).body,
+    updateSubmission: async (submission, changes) =>
+      (await factory.put(`/submissions/${submission.id}`, { ...submission, ...changes })).body,
   };
   return factory;
 }

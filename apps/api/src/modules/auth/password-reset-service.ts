@@ -1,10 +1,16 @@
 import { randomInt } from 'node:crypto';
 
-import { type PasswordReset, RESET_CODE_VALIDITY_MINUTES, type Session } from '@openside/domain';
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  type PasswordReset,
+  RESET_CODE_VALIDITY_MINUTES,
+  type Session,
+} from '@openside/domain';
 
 import type { Transaction } from '../../db/database';
 import type { Dependencies } from '../../dependencies';
-import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../lib/clock';
+import { addMilliseconds } from '../../lib/clock';
 import { ProblemError } from '../../lib/problem-error';
 import { hashToken } from '../../lib/tokens';
 import { buildPasswordResetMail } from './password-reset-mail';

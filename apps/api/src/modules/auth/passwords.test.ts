@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 
+import { HOUR_MS, MINUTE_MS } from '@openside/domain';
+
+import { postLogin } from '../../../test/account-requests';
 import { TEST_AGENCY_NAME, TEST_PASSWORD } from '../../../test/constants';
 import { requestResetCode } from '../../../test/reset-code';
 import { createApiClient, setUpTestServer } from '../../../test/test-server';
-import { HOUR_MS, MINUTE_MS } from '../../lib/clock';
 import { sendResetCode } from './password-reset-service';
 
 const server = await setUpTestServer();
@@ -15,10 +17,6 @@ let agent;
 beforeEach(async () => {
   agent = await server.createAgent({ email });
 });
-
-function postLogin(password, overrides = {}) {
-  return server.anonymous.post('/auth/login', { email, password, ...overrides });
-}
 
 function confirmReset(code, overrides = {}) {
   return server.anonymous.post('/auth/password-reset/confirm', {
@@ -51,8 +49,8 @@ function omitRequestId({ status, body: { requestId, ...body } }) {
 
 test('sign-in answers a wrong password and an unknown address alike', async () => {
   assert.deepEqual(
-    omitRequestId(await postLogin('wrong password', { email: unknownEmail })),
-    omitRequestId(await postLogin('wrong password')),
+    omitRequestId(await postLogin(server, unknownEmail, 'wrong password')),
+    omitRequestId(await postLogin(server, email, 'wrong password')),
   );
 });
 
@@ -74,8 +72,8 @@ test('a correct password check restarts the count', async () => {
 
 test('a password change replaces the password', async () => {
   await changePassword();
-  assert.equal((await postLogin(TEST_PASSWORD)).status, 401);
-  assert.equal((await postLogin(newPassword)).status, 200);
+  assert.equal((await postLogin(server, email, TEST_PASSWORD)).status, 401);
+  assert.equal((await postLogin(server, email, newPassword)).status, 200);
 });
 
 test('a password change needs the current password', async () => {
@@ -85,7 +83,7 @@ test('a password change needs the current password', async () => {
 test('a password change ends only the other sessions', async () => {
   const otherDevice = createApiClient(
     server.baseUrl,
-    (await postLogin(TEST_PASSWORD)).body.sessionToken,
+    (await postLogin(server, email, TEST_PASSWORD)).body.sessionToken,
   );
   await changePassword();
   assert.deepEqual([await isSignedIn(agent), await isSignedIn(otherDevice)], [true, false]);
@@ -129,7 +127,7 @@ test('the reset mail is in the name of the agency, with the code in both parts',
 test('a reset code sets the password, whatever its case and spacing', async () => {
   const code = await requestResetCode(server, email);
   await confirmReset(` ${code.slice(0, 5)} ${code.slice(5)}`.toLowerCase());
-  assert.equal((await postLogin(newPassword)).status, 200);
+  assert.equal((await postLogin(server, email, newPassword)).status, 200);
 });
 
 test('a reset ends every earlier session', async () => {

@@ -1,8 +1,8 @@
 import type { Agent, Session } from '@openside/domain';
+import { DAY_MS, HOUR_MS } from '@openside/domain';
 
 import type { Transaction } from '../../db/database';
 import type { Dependencies } from '../../dependencies';
-import { DAY_MS, HOUR_MS } from '../../lib/clock';
 import { generateToken, hashToken } from '../../lib/tokens';
 import { insertSession, prepareSessionLookup, type SessionRow, updateSession } from './repository';
 

@@ -1,8 +1,9 @@
 import type { Credentials, Session } from '@openside/domain';
+import { MINUTE_MS } from '@openside/domain';
 
 import type { Transaction } from '../../db/database';
 import type { Dependencies } from '../../dependencies';
-import { addMilliseconds, MINUTE_MS } from '../../lib/clock';
+import { addMilliseconds } from '../../lib/clock';
 import { ProblemError } from '../../lib/problem-error';
 import { verifyPassword } from './passwords';
 import {

@@ -1,24 +1,23 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { TEST_PASSWORD } from '../../../test/constants';
+import { DAY_MS, MINUTE_MS } from '@openside/domain';
+
+import { postLogin } from '../../../test/account-requests';
 import { createApiClient, setUpTestServer } from '../../../test/test-server';
-import { DAY_MS, MINUTE_MS } from '../../lib/clock';
 
 const server = await setUpTestServer();
 const email = 'paul@atlas.example';
 
-function postLogin(password, loginEmail = email) {
-  return server.anonymous.post('/auth/login', { email: loginEmail, password });
-}
-
 function failLogins(attemptCount) {
-  return Promise.all(Array.from({ length: attemptCount }, () => postLogin('wrong password')));
+  return Promise.all(
+    Array.from({ length: attemptCount }, () => postLogin(server, email, 'wrong password')),
+  );
 }
 
 test('login returns a token that authenticates requests', async () => {
   await server.createAgent({ email });
-  const { body } = await postLogin(TEST_PASSWORD);
+  const { body } = await postLogin(server, email);
   assert.equal(
     (await createApiClient(server.baseUrl, body.sessionToken).get('/agents')).status,
     200,
@@ -27,7 +26,7 @@ test('login returns a token that authenticates requests', async () => {
 
 test('login ignores the case and surrounding spaces of the address', async () => {
   await server.createAgent({ email });
-  assert.equal((await postLogin(TEST_PASSWORD, ' Paul@Atlas.example ')).status, 200);
+  assert.equal((await postLogin(server, ' Paul@Atlas.example ')).status, 200);
 });
 
 test('parallel wrong passwords are limited to ten', async () => {
@@ -40,7 +39,7 @@ test('the sign-in limit ends after 15 minutes', async () => {
   await server.createAgent({ email });
   await failLogins(10);
   server.clock.advanceTime(15 * MINUTE_MS);
-  assert.equal((await postLogin(TEST_PASSWORD)).status, 200);
+  assert.equal((await postLogin(server, email)).status, 200);
 });
 
 test('logout ends the session', async () => {

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 
+import { DAY_MS } from '@openside/domain';
+
 import { TEST_START_TIME } from '../../../test/constants';
 import { setUpTestServer } from '../../../test/test-server';
-import { DAY_MS } from '../../lib/clock';
 
 const server = await setUpTestServer({ LOG_LEVEL: 'info' });
 let agent;
@@ -32,17 +33,8 @@ async function postForm(fields = {}, formUrl = url) {
   return { status: response.status, html: await response.text() };
 }
 
-async function reloadList() {
-  return (await agent.get(`/lists/${list.id}`)).body;
-}
-
 async function getSubmission(clientId = client.id) {
   return (await agent.getItems(`/submissions?clientId=${clientId}`))[0];
-}
-
-async function updateSubmission(changes) {
-  const submission = await getSubmission();
-  await agent.put(`/submissions/${submission.id}`, { ...submission, ...changes });
 }
 
 async function getFeedKinds() {
@@ -50,10 +42,10 @@ async function getFeedKinds() {
 }
 
 test('GET and HEAD change nothing', async () => {
-  const expectedList = await reloadList();
+  const expectedList = await agent.reloadList(list);
   await fetch(url);
   await fetch(url, { method: 'HEAD' });
-  assert.deepEqual(await reloadList(), expectedList);
+  assert.deepEqual(await agent.reloadList(list), expectedList);
   assert.deepEqual(await getFeedKinds(), []);
 });
 
@@ -84,9 +76,9 @@ test('concurrent openings post one feed item', async () => {
 });
 
 test('the first opening of an answered list is recorded without moving its status back', async () => {
-  await updateSubmission({ status: 'interested' });
+  await agent.updateSubmission(await getSubmission(), { status: 'interested' });
   await postForm();
-  const { status, openedAt } = await reloadList();
+  const { status, openedAt } = await agent.reloadList(list);
   assert.deepEqual([status, openedAt], ['answered', TEST_START_TIME]);
   assert.deepEqual(await getFeedKinds(), ['list_opened', 'club_answer']);
 });
@@ -169,7 +161,10 @@ test('the page contains none of the private fields', async () => {
   await agent.createNote({ clientId, body: 'secret client note' });
   await agent.createNote({ opportunityId, body: 'secret opportunity note' });
   await agent.createRecord('/eligibilities', { clientId, country: 'FR', note: 'secret remark' });
-  await updateSubmission({ status: 'interested', clubComment: 'secret comment' });
+  await agent.updateSubmission(await getSubmission(), {
+    status: 'interested',
+    clubComment: 'secret comment',
+  });
 
   const { html } = await postForm();
 
@@ -181,7 +176,7 @@ test('the page lists players in list order and omits archived ones', async () =>
   const first = await agent.createClient({ firstName: '', lastName: 'Zago' });
   const archived = await agent.createClient({ lastName: 'Archived' });
   await agent.put(`/lists/${list.id}`, {
-    ...(await reloadList()),
+    ...(await agent.reloadList(list)),
     clientIds: [first.id, archived.id, client.id],
   });
   await agent.delete(`/clients/${archived.id}`);
@@ -196,7 +191,7 @@ test('an answer updates the submission and the list', async () => {
   await postForm({ clientId: client.id, status: 'interested', comment: 'Call\r\nus' });
   const { status, clubComment, answeredAt } = await getSubmission();
   assert.deepEqual([status, clubComment, answeredAt], ['interested', 'Call\nus', TEST_START_TIME]);
-  assert.equal((await reloadList()).status, 'answered');
+  assert.equal((await agent.reloadList(list)).status, 'answered');
 });
 
 test('a repeated answer posts one feed item', async () => {
@@ -206,7 +201,10 @@ test('a repeated answer posts one feed item', async () => {
 });
 
 test('an empty comment keeps the stored one', async () => {
-  await updateSubmission({ status: 'interested', clubComment: 'Call us' });
+  await agent.updateSubmission(await getSubmission(), {
+    status: 'interested',
+    clubComment: 'Call us',
+  });
   await postForm({ clientId: client.id, status: 'rejected', comment: ' ' });
   const { status, clubComment } = await getSubmission();
   assert.deepEqual([status, clubComment], ['rejected', 'Call us']);

@@ -12,10 +12,6 @@ beforeEach(async () => {
   agent = await server.createAdmin();
 });
 
-async function reloadList({ id }) {
-  return (await agent.get(`/lists/${id}`)).body;
-}
-
 async function updateList(list, changes) {
   return (await agent.put(`/lists/${list.id}`, { ...list, ...changes })).body;
 }
@@ -66,14 +62,14 @@ test('an answer moves only the linked, sent or opened lists that hold its player
 
   await agent.put(`/submissions/${submission.id}`, { ...submission, status: 'rejected' });
 
-  const statuses = (await Promise.all(lists.map(reloadList))).map(({ status }) => status);
+  const statuses = (await Promise.all(lists.map(agent.reloadList))).map(({ status }) => status);
   assert.deepEqual(statuses, ['answered', 'answered', 'draft', 'sent', 'sent']);
 });
 
 test('a new link lasts 30 days and marks a draft as sent', async () => {
   const list = await agent.createList();
   const { body: link } = await agent.post(`/lists/${list.id}/links`);
-  const { status, linkExpiresAt } = await reloadList(list);
+  const { status, linkExpiresAt } = await agent.reloadList(list);
   assert.equal(link.expiresAt, '2025-03-31T10:00:00.000Z');
   assert.deepEqual([status, linkExpiresAt], ['sent', link.expiresAt]);
 });
@@ -81,5 +77,5 @@ test('a new link lasts 30 days and marks a draft as sent', async () => {
 test('a new link leaves an answered list answered', async () => {
   const list = await agent.createList({ status: 'answered' });
   await agent.post(`/lists/${list.id}/links`);
-  assert.equal((await reloadList(list)).status, 'answered');
+  assert.equal((await agent.reloadList(list)).status, 'answered');
 });

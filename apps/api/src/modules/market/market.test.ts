@@ -10,10 +10,6 @@ beforeEach(async () => {
   agent = await server.createAdmin();
 });
 
-async function updateSubmission(submission, changes) {
-  return (await agent.put(`/submissions/${submission.id}`, { ...submission, ...changes })).body;
-}
-
 test('both levels default to the level of the club', async () => {
   const competition = await agent.createCompetition({ level: 3 });
   const club = await agent.createClub({ competitionId: competition.id });
@@ -74,7 +70,7 @@ test('a closed opportunity accepts an answer', async () => {
   const opportunity = await agent.createOpportunity();
   const submission = await agent.createSubmission({ opportunityId: opportunity.id });
   await agent.put(`/opportunities/${opportunity.id}`, { ...opportunity, status: 'closed' });
-  const { answeredAt } = await updateSubmission(submission, { status: 'rejected' });
+  const { answeredAt } = await agent.updateSubmission(submission, { status: 'rejected' });
   assert.equal(answeredAt, TEST_START_TIME);
 });
 
@@ -92,7 +88,7 @@ test('an answer posts to the feed only when its status or comment changes', asyn
     {},
     { clubComment: 'Call us' },
   ]) {
-    submission = await updateSubmission(submission, changes);
+    submission = await agent.updateSubmission(submission, changes);
   }
   const items = await agent.getItems('/feed');
   assert.deepEqual(
@@ -106,7 +102,10 @@ test('an answer posts to the feed only when its status or comment changes', asyn
 
 test('going back from an answer clears answeredAt', async () => {
   const submission = await agent.createSubmission({ status: 'interested' });
-  assert.equal((await updateSubmission(submission, { status: 'put_forward' })).answeredAt, null);
+  assert.equal(
+    (await agent.updateSubmission(submission, { status: 'put_forward' })).answeredAt,
+    null,
+  );
 });
 
 test('deleting a submission removes its player from the lists of that opportunity only', async () => {

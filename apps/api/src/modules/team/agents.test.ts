@@ -1,19 +1,15 @@
 import assert from 'node:assert/strict';
-import { EventEmitter, once } from 'node:events';
 import { beforeEach, test } from 'node:test';
 
+import { postLogin, sendInvite } from '../../../test/account-requests';
+import { createConnectionMonitor } from '../../../test/connection-monitor';
 import { TEST_PASSWORD } from '../../../test/constants';
 import { createLinkedDocument } from '../../../test/document-uploads';
 import { requestResetCode } from '../../../test/reset-code';
 import { setUpTestServer } from '../../../test/test-server';
 
-const authorizedRequests = new EventEmitter();
-const server = await setUpTestServer({}, async (app) => {
-  app.addHook(
-    'preHandler',
-    async (request) => void authorizedRequests.emit(request.routeOptions.url),
-  );
-});
+const server = await setUpTestServer();
+const { startWaitingSync } = createConnectionMonitor(server.config.DATABASE_URL);
 let admin;
 let colleague;
 beforeEach(async () => {
@@ -31,15 +27,6 @@ function deactivateAgent({ agent }, body?) {
 
 function reactivateAgent({ agent }) {
   return admin.post(`/agents/${agent.id}/reactivate`);
-}
-
-function postLogin({ agent }) {
-  return server.anonymous.post('/auth/login', { email: agent.email, password: TEST_PASSWORD });
-}
-
-async function sendInvite(sender = admin) {
-  const { body: agent } = await sender.post('/invites', { email: 'nina@atlas.example' });
-  return { agent, token: /\/invite\/(\S+)/.exec(server.smtpListener.mails.at(-1).text)[1] };
 }
 
 function lookUpInvite({ token }) {
@@ -80,7 +67,7 @@ test('a stale update of an agent is a conflict', async () => {
 });
 
 test('the last active admin cannot be demoted, even when another is invited', async () => {
-  await putAgent(admin, (await sendInvite()).agent, { isAdmin: true });
+  await putAgent(admin, (await sendInvite(server, admin)).agent, { isAdmin: true });
   assert.equal((await putAgent(admin, admin.agent, { isAdmin: false })).body.code, 'LAST_ADMIN');
 });
 
@@ -101,15 +88,13 @@ test('of two admins who deactivate each other at once, one remains', async () =>
 test('a deactivated agent can neither use his session nor sign in', async () => {
   await deactivateAgent(colleague);
   assert.equal((await colleague.get('/agents')).status, 401);
-  assert.equal((await postLogin(colleague)).status, 401);
+  assert.equal((await postLogin(server, colleague.agent.email)).status, 401);
 });
 
 test('the waiting sync request of a deactivated agent returns no data', async () => {
-  const { cursor } = (await colleague.get('/sync')).body;
-  const waitingResponse = colleague.get(`/sync?cursor=${cursor}&timeoutSeconds=10`);
-  await once(authorizedRequests, '/sync');
+  const { pendingResponse } = await startWaitingSync(colleague);
   await deactivateAgent(colleague);
-  const { status, body } = await waitingResponse;
+  const { status, body } = await pendingResponse;
   assert.deepEqual([status, body.records], [401, undefined]);
 });
 
@@ -135,7 +120,7 @@ test('deactivation syncs the open to-dos to the chosen successor', async () => {
 test('a successor must be another active agent', async () => {
   for (const successorAgentId of [
     colleague.agent.id,
-    (await sendInvite()).agent.id,
+    (await sendInvite(server, admin)).agent.id,
     crypto.randomUUID(),
   ]) {
     const { body } = await deactivateAgent(colleague, { successorAgentId });
@@ -162,13 +147,13 @@ test('deactivation ends the document links of the agent', async () => {
 
 test('deactivation ends the invites from the agent', async () => {
   const otherAdmin = await server.createAdmin();
-  const invite = await sendInvite(otherAdmin);
+  const invite = await sendInvite(server, otherAdmin);
   await deactivateAgent(otherAdmin);
   assert.equal((await lookUpInvite(invite)).status, 410);
 });
 
 test('an agent who never accepted is reactivated as invited, without his earlier link', async () => {
-  const invite = await sendInvite();
+  const invite = await sendInvite(server, admin);
   await deactivateAgent(invite);
   assert.equal((await reactivateAgent(invite)).body.status, 'invited');
   assert.equal((await lookUpInvite(invite)).status, 410);
@@ -178,7 +163,7 @@ test('reactivation allows sign-in, but restores no session', async () => {
   await deactivateAgent(colleague);
   await reactivateAgent(colleague);
   assert.equal((await colleague.get('/agents')).status, 401);
-  assert.equal((await postLogin(colleague)).status, 200);
+  assert.equal((await postLogin(server, colleague.agent.email)).status, 200);
 });
 
 test('reactivation restores no reset code', async () => {
@@ -195,7 +180,7 @@ test('reactivation restores no reset code', async () => {
 });
 
 test('revoking an invite ends its link and removes the invited agent', async () => {
-  const invite = await sendInvite();
+  const invite = await sendInvite(server, admin);
   await admin.delete(`/agents/${invite.agent.id}/invite`);
   assert.equal((await lookUpInvite(invite)).status, 410);
   assert.equal((await admin.get(`/agents/${invite.agent.id}`)).status, 404);

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 
+import { DAY_MS } from '@openside/domain';
+
+import { sendInvite } from '../../../test/account-requests';
 import { TEST_AGENCY_NAME, TEST_PASSWORD } from '../../../test/constants';
 import { setUpTestServer } from '../../../test/test-server';
-import { DAY_MS } from '../../lib/clock';
 
 const server = await setUpTestServer();
 const email = 'nina@atlas.example';
@@ -11,11 +13,6 @@ let admin;
 beforeEach(async () => {
   admin = await server.createAdmin();
 });
-
-async function sendInvite() {
-  await admin.post('/invites', { email });
-  return /\/invite\/(\S+)/.exec(server.smtpListener.mails.at(-1).text)[1];
-}
 
 function acceptInvite(token, overrides = {}) {
   return server.anonymous.post('/invites/accept', {
@@ -27,36 +24,38 @@ function acceptInvite(token, overrides = {}) {
 }
 
 test('the mailed token resolves to the agency name and the invited address', async () => {
-  const { body } = await server.anonymous.post('/invites/lookup', { token: await sendInvite() });
+  const { token } = await sendInvite(server, admin, email);
+  const { body } = await server.anonymous.post('/invites/lookup', { token });
   assert.deepEqual(body, { agencyName: TEST_AGENCY_NAME, email });
 });
 
 test('the account gets the address of the invite', async () => {
-  const { body } = await acceptInvite(await sendInvite(), { email: 'other@atlas.example' });
+  const { token } = await sendInvite(server, admin, email);
+  const { body } = await acceptInvite(token, { email: 'other@atlas.example' });
   assert.deepEqual([body.agent.email, body.agent.status], [email, 'active']);
 });
 
 test('opening the landing page does not consume the invite', async () => {
-  const token = await sendInvite();
+  const { token } = await sendInvite(server, admin, email);
   const { body } = await server.anonymous.get(`/invite/${token}`);
   assert.ok(body.includes(`openside://invite/${token}`));
   assert.equal((await acceptInvite(token)).status, 200);
 });
 
 test('an invite expires after 7 days', async () => {
-  const token = await sendInvite();
+  const { token } = await sendInvite(server, admin, email);
   server.clock.advanceTime(7 * DAY_MS);
   assert.equal((await acceptInvite(token)).status, 410);
 });
 
 test('inviting again revokes the earlier token', async () => {
-  const earlierToken = await sendInvite();
-  await sendInvite();
+  const { token: earlierToken } = await sendInvite(server, admin, email);
+  await sendInvite(server, admin, email);
   assert.equal((await acceptInvite(earlierToken)).status, 410);
 });
 
 test('two concurrent accepts create one account', async () => {
-  const token = await sendInvite();
+  const { token } = await sendInvite(server, admin, email);
   const responses = await Promise.all([acceptInvite(token), acceptInvite(token)]);
   assert.deepEqual(responses.map(({ status }) => status).sort(), [200, 410]);
   assert.equal(

@@ -1,10 +1,10 @@
 import multipart from '@fastify/multipart';
-import { importResultSchema } from '@openside/domain';
+import { importResultSchema, MINUTE_MS } from '@openside/domain';
 
 import type { ApiPlugin } from '../../dependencies';
-import { MINUTE_MS } from '../../lib/clock';
 import { createSubprocessRunner, SubprocessLimitError } from '../../lib/subprocess';
 import { ADMIN_ACCESS } from '../../plugins/access-control';
+import { assertActiveAdmin } from '../team/caller';
 import { createFileLimitError } from './files/file-errors';
 import type { ParsedFile, ParseRequest } from './parse-file';
 import { importBodySchema, readMultipartBody } from './request-body';
@@ -45,7 +45,7 @@ export const importRoutes: ApiPlugin = async (app, { database, clock }) => {
 
       return database.runWriteTransaction(async (transaction) => {
         // A caller who was deactivated during the upload must not become the owner of clients.
-        await request.revalidateSession();
+        await assertActiveAdmin(transaction, request.session.agent.id);
         return commitImport(transaction, parsedFile, options, request.session.agent.id);
       });
     },

@@ -1,10 +1,11 @@
-import { LIST_LINK_VALIDITY_DAYS } from '@openside/domain';
+import { DAY_MS, LIST_LINK_VALIDITY_DAYS } from '@openside/domain';
 
 import type { Transaction } from '../../db/database';
 import { getRecord } from '../../db/records';
-import { addMilliseconds, DAY_MS } from '../../lib/clock';
+import { addMilliseconds } from '../../lib/clock';
 import { generateToken } from '../../lib/tokens';
 import type { ChangeOrigin } from '../feed/repository';
+import { requireActiveCaller } from '../team/caller';
 import { insertListLink } from './repository';
 import { recordListEvent } from './service';
 
@@ -14,6 +15,8 @@ export async function createListLink(
   listId: string,
   origin: ChangeOrigin<string>,
 ): Promise<{ token: string; expiresAt: string }> {
+  // Deactivation revokes an agent's links, so a request in flight must not add another.
+  await requireActiveCaller(transaction, origin.agentId);
   const list = await getRecord(transaction, 'lists', listId);
   const { token, tokenHash } = generateToken();
   const expiresAt = addMilliseconds(origin.timestamp, LIST_LINK_VALIDITY_DAYS * DAY_MS);

@@ -18,6 +18,7 @@ import {
   deleteAuthUser,
   reassignAgentRecords,
 } from './agent-repository';
+import { requireActiveCaller } from './caller';
 
 async function assertNotLastAdmin(transaction: Transaction, agent: Agent): Promise<void> {
   const admins = await findRecords(transaction, 'agents', { isAdmin: true, status: 'active' });
@@ -32,8 +33,7 @@ export async function updateAgent(
   id: string,
   { updatedAt, ...values }: AgentUpdate,
 ): Promise<Agent> {
-  // Read under the write lock, so that a request in flight cannot undo its caller's demotion.
-  const caller = await getRecord(transaction, 'agents', callerId);
+  const caller = await requireActiveCaller(transaction, callerId);
   if (!caller.isAdmin && (id !== callerId || values.isAdmin)) {
     throw new ProblemError('FORBIDDEN', 'Without isAdmin, an agent can change only his own name');
   }

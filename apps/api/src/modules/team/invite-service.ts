@@ -1,5 +1,6 @@
 import {
   type Agent,
+  DAY_MS,
   INVITE_VALIDITY_DAYS,
   type InviteAcceptance,
   type Session,
@@ -8,12 +9,13 @@ import {
 import type { Transaction } from '../../db/database';
 import { findRecords, insertRecord, updateRecord } from '../../db/records';
 import type { Dependencies } from '../../dependencies';
-import { addMilliseconds, DAY_MS } from '../../lib/clock';
+import { addMilliseconds } from '../../lib/clock';
 import { ProblemError } from '../../lib/problem-error';
 import { generateToken, hashToken } from '../../lib/tokens';
 import { hashPassword } from '../auth/passwords';
 import { insertAuthUser, updatePasswordHash } from '../auth/repository';
 import { startSession } from '../auth/session-service';
+import { assertActiveAdmin } from './caller';
 import {
   deleteUnusedInvites,
   findInvitedAgent,
@@ -23,6 +25,7 @@ import {
 
 interface InviteRequest {
   email: string;
+  /** Null for an invite from the command line. */
   invitedBy: string | null;
   /** True grants the admin flag; false keeps the flag of an agent who is already invited. */
   isAdmin: boolean;
@@ -63,6 +66,7 @@ export async function createInvite(
   const expiresAt = addMilliseconds(now, INVITE_VALIDITY_DAYS * DAY_MS);
 
   return database.runWriteTransaction(async (transaction) => {
+    if (invitedBy) await assertActiveAdmin(transaction, invitedBy);
     const agent = await saveInvitedAgent(transaction, request, now);
     await deleteUnusedInvites(transaction, email);
     await insertInvite(transaction, { email, invitedBy, tokenHash, expiresAt });

@@ -1,5 +1,6 @@
 import { agentSchema, agentUpdateSchema, deactivationSchema } from '@openside/domain';
 
+import type { Transaction } from '../../db/database';
 import { getRecord, listRecords } from '../../db/records';
 import type { ApiPlugin } from '../../dependencies';
 import {
@@ -11,6 +12,7 @@ import {
 import { ADMIN_ACCESS } from '../../plugins/access-control';
 import { deactivateAgent, reactivateAgent, revokeInvite, updateAgent } from './agent-service';
 import { appLinkRoutes } from './app-link-routes';
+import { assertActiveAdmin } from './caller';
 import { inviteRoutes } from './invite-routes';
 
 const agentRouteSchema = { params: idParamsSchema, response: { 200: agentSchema } };
@@ -19,6 +21,16 @@ export const teamRoutes: ApiPlugin = async (app, dependencies) => {
   const { reader, runWriteTransaction } = dependencies.database;
   await app.register(appLinkRoutes, dependencies);
   await app.register(inviteRoutes, dependencies);
+
+  function runAdminTransaction<Result>(
+    callerId: string,
+    operation: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    return runWriteTransaction(async (transaction) => {
+      await assertActiveAdmin(transaction, callerId);
+      return operation(transaction);
+    });
+  }
 
   app.get(
     '/agents',
@@ -43,7 +55,7 @@ export const teamRoutes: ApiPlugin = async (app, dependencies) => {
     '/agents/:id/deactivate',
     { config: ADMIN_ACCESS, schema: { ...agentRouteSchema, body: deactivationSchema.nullish() } },
     ({ params, body, session }) =>
-      runWriteTransaction((transaction) =>
+      runAdminTransaction(session.agent.id, (transaction) =>
         deactivateAgent(transaction, params.id, body?.successorAgentId ?? session.agent.id),
       ),
   );
@@ -51,14 +63,19 @@ export const teamRoutes: ApiPlugin = async (app, dependencies) => {
   app.post(
     '/agents/:id/reactivate',
     { config: ADMIN_ACCESS, schema: agentRouteSchema },
-    ({ params }) => runWriteTransaction((transaction) => reactivateAgent(transaction, params.id)),
+    ({ params, session }) =>
+      runAdminTransaction(session.agent.id, (transaction) =>
+        reactivateAgent(transaction, params.id),
+      ),
   );
 
   app.delete(
     '/agents/:id/invite',
     { config: ADMIN_ACCESS, schema: { params: idParamsSchema, response: noContentResponse } },
-    async ({ params }, reply) => {
-      await runWriteTransaction((transaction) => revokeInvite(transaction, params.id));
+    async ({ params, session }, reply) => {
+      await runAdminTransaction(session.agent.id, (transaction) =>
+        revokeInvite(transaction, params.id),
+      );
       return reply.code(204).send();
     },
   );

@@ -27,7 +27,7 @@ const listFieldsSchema = z.object({
 });
 
 export const listInputSchema = listFieldsSchema.extend({
-  /** Replaces the list's entries, in this order. When omitted, they are unchanged. */
+  /** The list's clients, in order. On update it must include every listed client, or be omitted. */
   clientIds: clientIdsSchema.optional(),
 });
 export type ListInput = z.output<typeof listInputSchema>;

@@ -67,12 +67,34 @@ test('an order that is not exactly the current set is a conflict', async () => {
   }
 });
 
-test('PUT of a list replaces its entries only when it has clientIds', async () => {
+test('PUT of a list adds and orders entries only when it has clientIds', async () => {
   const [first, second, third] = await createClientIds(3);
   const list = await agent.createList({ clientIds: [first, second] });
-  const { body } = await agent.put(`/lists/${list.id}`, { ...list, clientIds: [third, second] });
+  const { body } = await agent.put(`/lists/${list.id}`, {
+    ...list,
+    clientIds: [third, second, first],
+  });
   await agent.put(`/lists/${list.id}`, { ...body, name: 'Renamed' });
-  assert.deepEqual(await getClientIds(`/lists/${list.id}/entries`), [third, second]);
+  assert.deepEqual(await getClientIds(`/lists/${list.id}/entries`), [third, second, first]);
+});
+
+test('PUT of a list is 409 when clientIds omits a player that a colleague added', async () => {
+  const [first, second] = await createClientIds(2);
+  const list = await agent.createList({ clientIds: [first] });
+  await (await server.createAgent()).post(`/lists/${list.id}/entries`, { clientIds: [second] });
+  const { status } = await agent.put(`/lists/${list.id}`, { ...list, clientIds: [first] });
+  assert.deepEqual(
+    [status, await getClientIds(`/lists/${list.id}/entries`)],
+    [409, [first, second]],
+  );
+});
+
+test('marking a list as sent does not conflict with an earlier addition and reorder', async () => {
+  const [first, second] = await createClientIds(2);
+  const list = await agent.createList({ clientIds: [first] });
+  await agent.post(`/lists/${list.id}/entries`, { clientIds: [second] });
+  await agent.put(`/lists/${list.id}/entries`, { clientIds: [second, first] });
+  assert.equal((await agent.put(`/lists/${list.id}`, { ...list, status: 'sent' })).status, 200);
 });
 
 test('a list refuses its 201st entry', async () => {

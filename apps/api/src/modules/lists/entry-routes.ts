@@ -4,7 +4,7 @@ import { getRecord } from '../../db/records';
 import type { ApiPlugin } from '../../dependencies';
 import { idParamsSchema, noContentResponse } from '../../lib/record-schemas';
 import { addListEntries, reorderListEntries } from './entry-service';
-import { deleteListEntries, findListEntries } from './repository';
+import { deleteListEntry, findListEntries } from './repository';
 
 const readSchema = { params: idParamsSchema, response: { 200: listEntriesSchema } };
 const writeSchema = { ...readSchema, body: listEntriesInputSchema };
@@ -42,7 +42,7 @@ export const listEntryRoutes: ApiPlugin = async (app, { database }) => {
     { schema: removeSchema },
     async ({ params }, reply) => {
       await runWriteTransaction((transaction) =>
-        deleteListEntries(transaction, params.id, [params.clientId]),
+        deleteListEntry(transaction, params.id, params.clientId),
       );
       return reply.code(204).send();
     },

@@ -6,7 +6,6 @@ import { createFieldError, ProblemError } from '../../lib/problem-error';
 import { createMissingSubmissions } from '../market/submission-service';
 import {
   countActiveClients,
-  deleteListEntries,
   findListedClients,
   findListEntries,
   insertListEntries,
@@ -56,15 +55,15 @@ export async function reorderListEntries(
   }
 }
 
-export async function replaceListEntries(
+/**
+ * Adds and orders `clientIds`. Throws STALE_RECORD when they omit a listed client: entries do not
+ * change the list's `updatedAt`, so an omission may be a colleague's concurrent addition.
+ */
+export async function mergeListEntries(
   transaction: Transaction,
   list: ClubList,
   clientIds: string[],
 ): Promise<void> {
-  const removedIds = (await findListEntries(transaction, list.id))
-    .map(({ clientId }) => clientId)
-    .filter((clientId) => !clientIds.includes(clientId));
-  await deleteListEntries(transaction, list.id, removedIds);
   await addListEntries(transaction, list, clientIds);
   await reorderListEntries(transaction, list, [...new Set(clientIds)]);
 }

@@ -33,14 +33,14 @@ export async function insertListEntries(
   await transaction.insert(listEntries).values(values);
 }
 
-export async function deleteListEntries(
+export async function deleteListEntry(
   transaction: Transaction,
   listId: string,
-  clientIds: string[],
+  clientId: string,
 ): Promise<void> {
   await transaction
     .delete(listEntries)
-    .where(and(eq(listEntries.listId, listId), inArray(listEntries.clientId, clientIds)));
+    .where(and(eq(listEntries.listId, listId), eq(listEntries.clientId, clientId)));
 }
 
 /** Removes the submission's player from every list of its opportunity. */

@@ -16,7 +16,7 @@ import {
 import { createFieldError, ProblemError } from '../../lib/problem-error';
 import type { CreateBody, UpdateBody } from '../../lib/record-schemas';
 import { type ChangeOrigin, insertFeedItem } from '../feed/repository';
-import { replaceListEntries, submitListedClients } from './entry-service';
+import { addListEntries, mergeListEntries, submitListedClients } from './entry-service';
 
 /**
  * Records that `list` was sent, opened or answered. The status never moves back, and the first
@@ -58,7 +58,7 @@ export async function createList(
   const result = await insertRecord(transaction, 'lists', { ...body, status: 'draft' });
   if (!result.isCreated) return result;
   await assertOpportunityClub(transaction, result.record);
-  if (clientIds) await replaceListEntries(transaction, result.record, clientIds);
+  if (clientIds) await addListEntries(transaction, result.record, clientIds);
   return {
     ...result,
     record: await recordListEvent(transaction, result.record, body.status, origin),
@@ -86,7 +86,7 @@ export async function updateList(
   }
   const list = await updateRecord(transaction, 'lists', id, values);
   await assertOpportunityClub(transaction, list);
-  if (clientIds) await replaceListEntries(transaction, list, clientIds);
+  if (clientIds) await mergeListEntries(transaction, list, clientIds);
   if (list.opportunityId !== stored.opportunityId) await submitListedClients(transaction, list);
   return status === stored.status ? list : recordListEvent(transaction, list, status, origin);
 }

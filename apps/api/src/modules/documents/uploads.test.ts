@@ -7,6 +7,7 @@ import { beforeEach, test } from 'node:test';
 
 import { PDF_BYTES, PNG_BYTES, uploadDocument } from '../../../test/document-uploads';
 import { setUpTestServer } from '../../../test/test-server';
+import { waitUntil } from '../../../test/wait-until';
 
 const MAX_BYTES = 26_214_400;
 const FILE_PART_HEADER =
@@ -48,9 +49,8 @@ async function readStatus(request) {
   return response.resume().statusCode;
 }
 
-async function waitForFileCount(expectedCount) {
-  const timeout = AbortSignal.timeout(20_000);
-  while ((await listFiles()).length !== expectedCount) timeout.throwIfAborted();
+function waitForFileCount(expectedCount) {
+  return waitUntil(async () => (await listFiles()).length === expectedCount);
 }
 
 async function assertNothingStored() {

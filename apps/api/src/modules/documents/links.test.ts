@@ -110,3 +110,10 @@ test('pdf.js is served compressed', async () => {
 test('other files of the pdf.js package are not served', async () => {
   assert.equal((await server.anonymous.get('/pdfjs/package.json')).status, 404);
 });
+
+test('a link is created while the write lock is held', { timeout: 30_000 }, async () => {
+  const { status } = await server.database.runWriteTransaction(() =>
+    agent.get(`/documents/${document.id}/link`),
+  );
+  assert.equal(status, 200);
+});

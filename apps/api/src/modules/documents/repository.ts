@@ -1,4 +1,4 @@
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte } from 'drizzle-orm';
 
 import type { QueryExecutor, Transaction } from '../../db/database';
 import { agents, documentLinks, documents, sessions } from '../../db/tables';
@@ -28,14 +28,20 @@ export async function deleteDocumentRow(
 }
 
 export async function insertLink(
-  transaction: Transaction,
+  executor: QueryExecutor,
   values: typeof documentLinks.$inferInsert,
 ): Promise<void> {
-  await transaction.insert(documentLinks).values(values);
+  await executor.insert(documentLinks).values(values);
 }
 
-export async function deleteExpiredLinks(transaction: Transaction, now: string): Promise<void> {
-  await transaction.delete(documentLinks).where(lte(documentLinks.expiresAt, now));
+/** Skips locked rows, so that it cannot wait for or deadlock with a cascading delete. */
+export async function deleteExpiredLinks(executor: QueryExecutor, now: string): Promise<void> {
+  const expiredHashes = executor
+    .select({ tokenHash: documentLinks.tokenHash })
+    .from(documentLinks)
+    .where(lte(documentLinks.expiresAt, now))
+    .for('update', { skipLocked: true });
+  await executor.delete(documentLinks).where(inArray(documentLinks.tokenHash, expiredHashes));
 }
 
 /** Finds the file of an unexpired link whose session belongs to an active agent. */

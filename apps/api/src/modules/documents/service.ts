@@ -5,7 +5,8 @@ import {
   isDocumentMimeType,
 } from '@openside/domain';
 
-import { getRecord, insertRecord, type InsertResult } from '../../db/records';
+import { isForeignKeyViolation } from '../../db/errors';
+import { createNotFoundError, getRecord, insertRecord, type InsertResult } from '../../db/records';
 import type { Dependencies } from '../../dependencies';
 import { addMilliseconds } from '../../lib/clock';
 import { ProblemError } from '../../lib/problem-error';
@@ -66,11 +67,13 @@ export async function createDocumentLink(
   const now = clock.getTimestamp();
   const expiresAt = addMilliseconds(now, DOCUMENT_LINK_LIFETIME_MS);
 
-  await database.runWriteTransaction(async (transaction) => {
-    await getRecord(transaction, 'documents', documentId);
-    await deleteExpiredLinks(transaction, now);
-    await insertLink(transaction, { tokenHash, documentId, sessionId, expiresAt });
-  });
+  // Links are not replicated, so they need no write lock, which a long import may be holding.
+  await deleteExpiredLinks(database.reader, now);
+  try {
+    await insertLink(database.reader, { tokenHash, documentId, sessionId, expiresAt });
+  } catch (error) {
+    throw isForeignKeyViolation(error) ? createNotFoundError('documents', documentId) : error;
+  }
 
   const baseUrl = `${config.PUBLIC_URL}/document-links/${token}`;
   return { url: `${baseUrl}/content`, viewerUrl: `${baseUrl}/viewer`, expiresAt };

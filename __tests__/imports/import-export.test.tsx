@@ -71,6 +71,20 @@ test('ambiguous dates are previewed only after the admin has chosen their order'
   expect(await screen.findByText('4 Mar 2001')).toBeOnTheScreen();
 });
 
+test('names that the admin swaps in the preview are saved swapped', async () => {
+  await chooseFile('Name\nKeita Issa\n');
+  await pressButton('Continue');
+
+  await pressButton('Swap names');
+  await screen.findByText('Last name read as “Keita”');
+  await pressButton('Import 1 client');
+
+  await screen.findByText('View clients');
+  expect(await admin.getItems('/clients')).toMatchObject([
+    { firstName: 'Issa', lastName: 'Keita' },
+  ]);
+});
+
 test('the preview lists an unreadable value with its row and column', async () => {
   await chooseFile('Nom;Taille\nIssa KEITA;grand\n');
   await pressButton('Continue');

@@ -1,31 +1,15 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/primitives/button';
 import { IconTile } from '@/components/primitives/icon';
 import { ListRow } from '@/components/primitives/list-row';
+import { ProgressBar } from '@/components/primitives/progress-bar';
 import { Row } from '@/components/primitives/stack';
-import { RADII, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import type { UploadItem } from '@/hooks/documents/use-documents-panel';
 import { useColors } from '@/hooks/use-theme';
 import { joinDetails } from '@/utils/format';
-
-function ProgressBar({ percent }: { percent: number }): ReactElement {
-  const colors = useColors();
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Upload progress"
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: colors.borderDefault }]}
-    >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.statusInfo }]} />
-    </View>
-  );
-}
 
 interface UploadRowProps {
   upload: UploadItem;
@@ -73,7 +57,7 @@ export function UploadRow({ upload, onRetry, onCancel }: UploadRowProps): ReactE
         </Row>
       }
     >
-      {percent !== null && <ProgressBar percent={percent} />}
+      {percent !== null && <ProgressBar label="Upload progress" percent={percent} />}
     </ListRow>
   );
 }
@@ -81,6 +65,4 @@ export function UploadRow({ upload, onRetry, onCancel }: UploadRowProps): ReactE
 const styles = StyleSheet.create({
   // Aligns the buttons with the actions button of a DocumentRow.
   actions: { marginRight: -SPACING.sm },
-  track: { height: 4, marginTop: SPACING.xs, borderRadius: RADII.pill, overflow: 'hidden' },
-  bar: { flex: 1 },
 });

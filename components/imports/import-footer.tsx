@@ -5,7 +5,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Banner } from '@/components/feedback/banner';
 import { BottomBar } from '@/components/layout/bottom-bar';
 import { Button } from '@/components/primitives/button';
-import { Row } from '@/components/primitives/stack';
+import { ProgressBar } from '@/components/primitives/progress-bar';
+import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import type { ImportScreenState } from '@/hooks/imports/use-import-screen';
@@ -13,11 +14,24 @@ import type { UploadStatus } from '@/hooks/imports/use-import-upload';
 import { useColors } from '@/hooks/use-theme';
 import { formatCount, joinDetails } from '@/utils/format';
 
-function getProgressLabel({ dryRun, progress }: UploadStatus): string {
+function ProgressIndicator({ dryRun, progress }: UploadStatus): ReactElement {
+  const colors = useColors();
   if (progress !== null && progress < 1) {
-    return joinDetails('Uploading', `${Math.floor(progress * 100)}%`);
+    const percent = Math.floor(progress * 100);
+    return (
+      <Column fill>
+        <Text>{joinDetails('Uploading', `${percent}%`)}</Text>
+        <ProgressBar label="Upload progress" percent={percent} />
+      </Column>
+    );
   }
-  return dryRun ? 'Reading the file…' : 'Saving the clients…';
+  const label = dryRun ? 'Reading the file…' : 'Saving the clients…';
+  return (
+    <Row fill accessible role="progressbar" aria-label={label}>
+      <ActivityIndicator color={colors.textPrimary} />
+      <Text>{label}</Text>
+    </Row>
+  );
 }
 
 function UploadProgress({
@@ -27,13 +41,9 @@ function UploadProgress({
   status: UploadStatus;
   onCancel(): void;
 }): ReactElement {
-  const label = getProgressLabel(status);
   return (
-    <Row style={styles.progress}>
-      <Row fill accessible role="progressbar" aria-label={label}>
-        <ActivityIndicator color={useColors().textPrimary} />
-        <Text>{label}</Text>
-      </Row>
+    <Row gap="md" style={styles.progress}>
+      <ProgressIndicator {...status} />
       {/* The server may commit a real run after the request is aborted, so it has no Cancel. */}
       {status.dryRun && <Button label="Cancel" variant="outline" compact onPress={onCancel} />}
     </Row>

@@ -6,9 +6,24 @@ import { formatCount } from '@/utils/format';
 
 import { ResultList } from './result-list';
 
-export function PreviewStep({ result }: { result: ImportResult }): ReactElement {
+interface PreviewStepProps {
+  result: ImportResult;
+  onSwapNames(): void;
+}
+
+export function PreviewStep({ result, onSwapNames }: PreviewStepProps): ReactElement {
+  const { ambiguousName } = result;
   return (
     <ResultList result={result}>
+      {ambiguousName && (
+        <Banner
+          tone="info"
+          icon="swap-horizontal-outline"
+          title={`Last name read as “${ambiguousName.lastName}”`}
+          message={`If that is wrong for “${ambiguousName.fullName}”, swap all names written this way.`}
+          action={{ label: 'Swap names', requiresConnection: true, onPress: onSwapNames }}
+        />
+      )}
       {result.rowErrorCount > 0 && (
         <Banner
           tone="warning"

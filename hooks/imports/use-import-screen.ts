@@ -19,7 +19,7 @@ import { type ImportUpload, useImportUpload } from './use-import-upload';
 const INITIAL_OPTIONS: ImportOptions = { sport: 'rugby', defaultClubCountry: 'FR' };
 
 /** The real run repeats `file` and `options`, so it saves what `result` previewed. */
-export interface DryRun {
+interface DryRun {
   file: PickedFile;
   options: ImportOptions;
   result: ImportResult;
@@ -36,6 +36,7 @@ export interface ImportScreenState {
   handlePickFile(): Promise<void>;
   handleSelectSheet(sheetName: string): void;
   handleAssignColumn(columnIndex: number, field: ImportField | null): void;
+  handleSwapNames(): void;
   handlePrevious(): void;
   handleContinue(): Promise<void>;
   handleImport(): Promise<void>;
@@ -95,8 +96,8 @@ export function useImportScreen(): ImportScreenState {
       upload.resetUpload();
       return setStep('columns');
     }
-    const { sheetName } = dryRun.options;
-    const result = await checkFile(dryRun.file, { ...values, sheetName, columnMapping });
+    const { sheetName, nameOrder } = dryRun.options;
+    const result = await checkFile(dryRun.file, { ...values, sheetName, nameOrder, columnMapping });
     if (!result) return;
     if (step === 'columns' && result.requiredChoices.length > 0) return setStep('details');
     for (const choice of result.missingChoices) {
@@ -124,6 +125,12 @@ export function useImportScreen(): ImportScreenState {
     },
     handleAssignColumn: (columnIndex, field) =>
       setColumnMapping(assignColumn(columnMapping, columnIndex, field)),
+    handleSwapNames() {
+      // A new request would abort a real run in flight.
+      if (!dryRun || upload.status) return;
+      const nameOrder = dryRun.result.nameOrder === 'first_last' ? 'last_first' : 'first_last';
+      void checkFile(dryRun.file, { ...dryRun.options, nameOrder });
+    },
     handlePrevious,
     handleContinue: () => form.handleSubmit(submitStep)(),
     async handleImport() {

@@ -21,7 +21,15 @@ function StepContent({ state }: { state: ImportScreenState }): ReactElement {
     );
   }
   if (step === 'details') return <DetailsStep control={control} result={dryRun.result} />;
-  if (step === 'preview') return <PreviewStep result={dryRun.result} />;
+  if (step === 'preview') {
+    return (
+      <PreviewStep
+        result={dryRun.result}
+
+        onSwapNames={state.handleSwapNames}
+      />
+    );
+  }
   return (
     <ColumnsStep
       result={dryRun.result}

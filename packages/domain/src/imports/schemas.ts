@@ -13,6 +13,9 @@ export const IMPORT_TOO_LARGE_MESSAGE =
 const dateOrderSchema = z.enum(['day_first', 'month_first'], 'Choose day first or month first');
 export type DateOrder = z.output<typeof dateOrderSchema>;
 
+const nameOrderSchema = z.enum(['first_last', 'last_first'], 'Choose which name comes first');
+export type NameOrder = z.output<typeof nameOrderSchema>;
+
 export const columnMappingSchema = z
   .array(z.enum(IMPORT_FIELDS, 'Choose a field').nullable(), 'Give one field for each column')
   .max(MAX_IMPORT_COLUMN_COUNT)
@@ -25,11 +28,13 @@ export const importOptionsSchema = z.object({
   columnMapping: columnMappingSchema.optional(),
   /** Applies only to the columns whose own values do not decide the order. */
   dateOrder: dateOrderSchema.optional(),
+  /** Applies only to the full names that have neither a comma nor a surname in capitals. */
+  nameOrder: nameOrderSchema.optional(),
   defaultContractStartDate: calendarDateSchema.optional(),
 });
 export type ImportOptions = z.output<typeof importOptionsSchema>;
 
-const importChoiceSchema = importOptionsSchema.keyof().exclude(['sport', 'sheetName']);
+const importChoiceSchema = importOptionsSchema.keyof().exclude(['sport', 'sheetName', 'nameOrder']);
 /** An option that only some files need. */
 export type ImportChoice = z.output<typeof importChoiceSchema>;
 
@@ -78,6 +83,10 @@ export const importResultSchema = z.object({
   requiredChoices: z.array(importChoiceSchema),
   missingChoices: z.array(importChoiceSchema),
   ambiguousDateColumns: z.array(z.object({ header: z.string(), sampleValue: z.string() })),
+  /** The requested order, or else the inferred one. */
+  nameOrder: nameOrderSchema,
+  /** The first full name that only `nameOrder` could split; null when every name shows its order. */
+  ambiguousName: z.object({ fullName: z.string(), lastName: z.string() }).nullable(),
   createdCount: z.int(),
   contractCount: z.int(),
   duplicateCount: z.int(),

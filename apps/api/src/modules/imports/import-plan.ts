@@ -9,9 +9,9 @@ import {
 
 import type { ClientRow } from './rows/parse-row';
 
-export type ClientIdentity = Pick<Client, 'firstName' | 'lastName' | 'birthDate'>;
+type ClientIdentity = Pick<Client, 'firstName' | 'lastName' | 'birthDate'>;
 
-export interface ClubIdentity {
+interface ClubIdentity {
   id: string;
   name: string;
   /** Null for a new club while `defaultClubCountry` is missing. */

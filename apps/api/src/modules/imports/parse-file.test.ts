@@ -6,7 +6,7 @@ import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 
 import { buildWorkbook, replaceXml } from '../../../test/import-files';
-import { parseImportFile } from './parse-file';
+import { parseFile } from '../../../test/parse-file';
 
 const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 const ROSTER = `Nom;Poste;Date de naissance;Équipe
@@ -14,11 +14,6 @@ Léo BARRÈRE;Mêlée;23/11/1998;Béziers Métropole
 Issa N’DOYE;3ème ligne;04/03/2001;Aubrac
 Noé LEFÈVRE;Arrière;30/08/1995;Aubrac
 `;
-
-function parseFile(content, options = {}) {
-  const bytes = Buffer.from(content);
-  return parseImportFile({ bytes, options: { sport: 'rugby', ...options }, currentYear: 2025 });
-}
 
 async function readClients(content, options?) {
   return (await parseFile(content, options)).clientRows.map(({ rowNumber, ...client }) => client);
@@ -196,6 +191,21 @@ test('a failed formula is listed', async () => {
   assert.match(rowErrors[0].message, /formula in this cell failed/);
 });
 
+const extraRowsXml = Array.from({ length: 30_000 }, (_, index) => index + 5)
+  .map((rowNumber) => `<row r="${rowNumber}"><c r="B${rowNumber}"><v>1</v></c></row>`)
+  .join('');
+// The last row has no valid reference, so parsing the whole sheet would throw.
+const oversizedWorkbook = replaceXml(
+  workbook,
+  'xl/worksheets/sheet2.xml',
+  '</sheetData>',
+  `${extraRowsXml}<row><c t="s"><v>999</v></c></row>$&`,
+);
+
+test('a sheet past the row limit does not prevent importing another sheet', async () => {
+  assert.equal((await readClients(oversizedWorkbook, { sheetName: 'Staff' })).length, 1);
+});
+
 for (const [description, content, expectedMessage] of [
   ['a header without rows', 'Nom;Poste\n', /no clients below/],
   ['random bytes', createHash('shake256', { outputLength: 100_000 }).digest(), /not a CSV or XLSX/],
@@ -210,6 +220,7 @@ for (const [description, content, expectedMessage] of [
   ['a truncated CSV file', ROSTER.slice(0, -12), /cut off in row 4/],
   ['an unclosed quote', ROSTER.replace('Issa', '"Issa'), /Row 3 has a quotation mark/],
   ['20,001 rows', `Name\n${'Keita\n'.repeat(20_001)}`, /more than 20,000 rows/],
+  ['an oversized sheet', oversizedWorkbook, /more than 20,000 rows/],
   ['501 columns', `Name${',x'.repeat(500)}\nKeita\n`, /more than 500 columns/],
   [
     'a workbook that unpacks to 101 MB',

@@ -33,6 +33,8 @@ export interface ParsedFile extends Pick<
   | 'columnMapping'
   | 'requiredChoices'
   | 'ambiguousDateColumns'
+  | 'nameOrder'
+  | 'ambiguousName'
   | 'rowErrors'
 > {
   clientRows: ClientRow[];
@@ -69,7 +71,7 @@ function inferColumnFormats(
 
   const nameColumn = getColumn('fullName');
   return {
-    nameOrder: inferNameOrder(nameColumn.header, nameColumn.values),
+    nameOrder: options.nameOrder ?? inferNameOrder(nameColumn.header, nameColumn.values),
     dateFormats: {
       birthDate: inferDateFormat('birthDate', 0),
       mandateEndDate: inferDateFormat('mandateEndDate'),
@@ -89,7 +91,7 @@ export async function parseImportFile(request: ParseRequest): Promise<ParsedFile
   const columnMapping = resolveColumnMapping(table, options.columnMapping);
   const { ambiguousDateColumns, ...formats } = inferColumnFormats(table, columnMapping, request);
 
-  const context = { table, columnMapping, options, ...formats };
+  const context = { table, columnMapping, options, isCsv: sheet.name === null, ...formats };
   const hasNames = hasNameColumn(columnMapping);
   const rowResults = hasNames ? table.dataRows.map((row) => parseRow(row, context)) : [];
 
@@ -106,6 +108,8 @@ export async function parseImportFile(request: ParseRequest): Promise<ParsedFile
     columnMapping,
     requiredChoices,
     ambiguousDateColumns,
+    nameOrder: formats.nameOrder,
+    ambiguousName: rowResults.find(({ ambiguousName }) => ambiguousName)?.ambiguousName ?? null,
     clientRows: rowResults.flatMap(({ clientRow }) => clientRow ?? []),
     rowErrors: rowResults.flatMap(({ rowErrors }) => rowErrors),
   };

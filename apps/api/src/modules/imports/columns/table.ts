@@ -25,6 +25,8 @@ export interface Table {
   /** Undefined when the sheet starts with its data. */
   headerRow: SheetRow | undefined;
   dataRows: SheetRow[];
+  /** The most cells, empty ones included, of a row that lines up with `headerRow`. */
+  maxCellCount: number;
 }
 
 function getHeaderCounts({ rows }: Sheet): number[] {
@@ -43,7 +45,7 @@ export function selectSheet(sheets: Sheet[], sheetName: string | undefined): She
 }
 
 /** Skips title rows. Without two known headers, the table starts at the first wide row. */
-function splitHeader(sheet: Sheet): Omit<Table, 'columns'> {
+function splitHeader(sheet: Sheet): Pick<Table, 'headerRow' | 'dataRows'> {
   const { rows } = sheet;
   const headerCounts = getHeaderCounts(sheet);
   const maxHeaderCount = Math.max(...headerCounts);
@@ -58,6 +60,17 @@ function splitHeader(sheet: Sheet): Omit<Table, 'columns'> {
   return startsWithData
     ? { headerRow: undefined, dataRows: rows.slice(startIndex) }
     : { headerRow: rows[startIndex], dataRows: rows.slice(startIndex + 1) };
+}
+
+/** Some exports end each data row with a delimiter that the header row lacks. */
+function getMaxCellCount(headerRow: SheetRow | undefined, dataRows: SheetRow[]): number {
+  if (!headerRow) return Infinity;
+  const paddedCellCounts = dataRows
+    .filter(({ cells, hasLeadingSpace }) => cells.at(-1) === '' && !hasLeadingSpace)
+    .map(({ cells }) => cells.length)
+    .filter((cellCount) => cellCount > headerRow.cells.length);
+  const hasTrailingDelimiters = paddedCellCounts.length > Math.max(1, dataRows.length / 2);
+  return hasTrailingDelimiters ? Math.min(...paddedCellCounts) : headerRow.cells.length;
 }
 
 export function assertTableSize(rowCount: number, columnCount: number): void {
@@ -102,10 +115,10 @@ export function findTable(sheet: Sheet): Table {
     (count, { cells }) => Math.max(count, getRowWidth(cells)),
     0,
   );
-  assertTableSize(dataRows.length, columnCount);
+  assertTableSize(dataRows.length + (sheet.omittedRowCount ?? 0), columnCount);
   const columns = Array.from({ length: columnCount }, (_, index) => ({
     header: (headerRow && toDisplayText(getCellText(headerRow, index))) || `Column ${index + 1}`,
     sampleValues: getSampleValues(dataRows, index),
   }));
-  return { columns, headerRow, dataRows };
+  return { columns, headerRow, dataRows, maxCellCount: getMaxCellCount(headerRow, dataRows) };
 }

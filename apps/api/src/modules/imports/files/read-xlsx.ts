@@ -1,7 +1,7 @@
-import { type Unzipped, unzipSync } from 'fflate';
+import { DAY_MS } from '@openside/domain';
+import { type Unzipped, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
-import { DAY_MS } from '../../../lib/clock';
 import { ProblemError } from '../../../lib/problem-error';
 import {
   createFileLimitError,
@@ -15,6 +15,7 @@ import {
   type SheetMetadata,
   WORKBOOK_PATH,
 } from './xlsx-metadata';
+import { truncateOversizedSheets } from './xlsx-row-limit';
 
 const MAX_UNPACKED_BYTES = 100 * 1024 * 1024;
 /** A date's serial number is a float, so midnight can be stored as 23:59:59.999. */
@@ -60,15 +61,19 @@ export async function readXlsxSheets(bytes: Buffer): Promise<Sheet[]> {
   try {
     const archive = unpackArchive(bytes);
     if (!archive[WORKBOOK_PATH]) throw createFileTypeError(`file has no entry ${WORKBOOK_PATH}`);
+    const omittedRowCounts = truncateOversizedSheets(archive);
+    const workbook =
+      omittedRowCounts.size > 0 ? Buffer.from(zipSync(archive, { level: 0 })) : bytes;
     const sheetMetadata = readSheetMetadata(archive);
     const dateOffsetMs = hasUndetected1904Epoch(archive) ? EPOCH_1904_OFFSET_MS : 0;
-    return (await readXlsxFile(bytes)).flatMap(({ sheet, data }, sheetIndex) => {
+    return (await readXlsxFile(workbook)).flatMap(({ sheet, data }, sheetIndex) => {
       const metadata = sheetMetadata[sheetIndex];
       if (!metadata) return [];
       const grid = data.map((row) => row.map((value) => toCell(value, dateOffsetMs)));
       applyMetadata(grid, metadata);
       return {
         name: sheet,
+        omittedRowCount: omittedRowCounts.get(metadata.path),
         rows: grid.flatMap((cells, index) => createSheetRow(cells, index + 1) ?? []),
       };
     });

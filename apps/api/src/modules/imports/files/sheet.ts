@@ -5,6 +5,8 @@ export interface SheetRow {
   /** Counts from 1, empty rows included. */
   rowNumber: number;
   cells: Cell[];
+  /** True when a cell started with a space, as after the comma of an unquoted "Dupont, Antoine". */
+  hasLeadingSpace: boolean;
 }
 
 export interface Sheet {
@@ -12,6 +14,8 @@ export interface Sheet {
   name: string | null;
   /** The rows that have a value. */
   rows: SheetRow[];
+  /** The number of further rows that were not parsed, as the sheet exceeds the row limit. */
+  omittedRowCount?: number;
 }
 
 /** Removes invisible characters and repeated spaces. Line breaks stay, as they separate values. */
@@ -27,7 +31,9 @@ function normalizeCell(cell: Cell): Cell {
 /** Returns undefined for a row without values. */
 export function createSheetRow(rawCells: Cell[], rowNumber: number): SheetRow | undefined {
   const cells = rawCells.map(normalizeCell);
-  return getRowWidth(cells) > 0 ? { rowNumber, cells } : undefined;
+  if (getRowWidth(cells) === 0) return undefined;
+  const hasLeadingSpace = rawCells.some((cell) => String(cell).startsWith(' '));
+  return { rowNumber, cells, hasLeadingSpace };
 }
 
 /** Counts the cells up to the last value. */

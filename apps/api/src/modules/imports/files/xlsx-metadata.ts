@@ -16,6 +16,8 @@ interface ColumnRange {
 }
 
 export interface SheetMetadata {
+  /** The worksheet's entry in the archive. */
+  path: string;
   mergedRanges: ColumnRange[];
   /** The cells with an error such as #N/A, which read-excel-file returns as empty. */
   errorCells: ColumnRange[];
@@ -62,6 +64,7 @@ export function readSheetMetadata(archive: Unzipped): (SheetMetadata | null)[] {
     if (!path || /hidden/i.test(getAttribute(sheetTag, 'state'))) return null;
     const xml = readXml(archive, path);
     return {
+      path,
       mergedRanges: findTags(xml, 'mergeCell').map((tag) => parseRange(getAttribute(tag, 'ref'))),
       errorCells: findTags(xml, 'c', ' t="e"').map((tag) => parseRange(getAttribute(tag, 'r'))),
     };

@@ -1,16 +1,15 @@
 import {
   clientInputSchema,
   type ColumnMapping,
-  getClientName,
   type ImportOptions,
   type ImportPreviewRow,
+  type ImportResult,
   type ImportRowError,
-  MAX_NAME_LENGTH,
-  toSearchKey,
+  type NameOrder,
 } from '@openside/domain';
 
 import type { Table } from '../columns/table';
-import { countValues, type SheetRow, toSingleLine } from '../files/sheet';
+import { type SheetRow, toSingleLine } from '../files/sheet';
 import { parseEmail, parsePhone } from '../values/contact-details';
 import { parseClubCountry, parseNationalities } from '../values/countries';
 import { type DateFormat, parseContractEndDate, parseDate } from '../values/dates';
@@ -22,9 +21,10 @@ import {
   parseSports,
 } from '../values/keywords';
 import { parseHeight, parseWeight } from '../values/measurements';
-import { type NameOrder, type PersonName, splitFullName } from '../values/names';
 import { parsePositions } from '../values/positions';
-import { createRowReader, FORMULA_ERROR, type RowReader } from './row-reader';
+import { findAmbiguousName, readName } from './read-name';
+import { findSkipReason, isUncertainClientRow } from './row-checks';
+import { createRowReader, type RowReader } from './row-reader';
 
 export type DateField = 'birthDate' | 'mandateEndDate' | 'contractStartDate' | 'contractEndDate';
 
@@ -33,6 +33,7 @@ export interface RowContext {
   table: Table;
   columnMapping: ColumnMapping;
   options: ImportOptions;
+  isCsv: boolean;
   nameOrder: NameOrder;
   dateFormats: Record<DateField, DateFormat>;
 }
@@ -41,39 +42,12 @@ export interface ClientRow extends ImportPreviewRow {
   clubCountry: string | null;
 }
 
-export interface RowResult {
+interface RowResult {
   /** Absent when the row is skipped. */
   clientRow?: ClientRow;
   needsContractStart?: boolean;
+  ambiguousName?: ImportResult['ambiguousName'];
   rowErrors: ImportRowError[];
-}
-
-const TOTAL_ROW_KEY = /^((sub|sous|grand) ?)?total( general)?( \d.*)?$/;
-
-function readName(reader: RowReader, nameOrder: NameOrder): PersonName {
-  const fullName = reader.getText('fullName');
-  const name =
-    fullName && !reader.getText('lastName')
-      ? splitFullName(fullName, nameOrder)
-      : { firstName: '', lastName: reader.getText('lastName') };
-  const firstName = reader.getText('firstName') || name.firstName;
-  return name.lastName ? { ...name, firstName } : { firstName: '', lastName: firstName };
-}
-
-function findSkipReason(row: SheetRow, name: PersonName, { headerRow }: Table): string | undefined {
-  const nameKey = toSearchKey(getClientName(name));
-  if (nameKey === '' || FORMULA_ERROR.test(name.lastName)) return 'No name';
-  if (Math.max(name.firstName.length, name.lastName.length) > MAX_NAME_LENGTH) {
-    return `The name is longer than ${MAX_NAME_LENGTH} characters`;
-  }
-  if (TOTAL_ROW_KEY.test(nameKey)) return 'A total, not a client';
-  if (!headerRow) return undefined;
-  if (headerRow.cells.every((cell, index) => cell === row.cells[index])) {
-    return 'Repeats the headings';
-  }
-  // An unquoted delimiter inside a CSV value shifts the later values into the wrong columns.
-  const hasExtraValues = countValues(row.cells.slice(headerRow.cells.length)) > 0;
-  return hasExtraValues ? 'More values than headings, so the columns do not line up' : undefined;
 }
 
 function readContract(
@@ -105,16 +79,22 @@ function readContract(
 }
 
 export function parseRow(row: SheetRow, context: RowContext): RowResult {
-  const { table, columnMapping, options, nameOrder, dateFormats } = context;
+  const { table, columnMapping, options, isCsv, nameOrder, dateFormats } = context;
   const reader = createRowReader(row, table, columnMapping);
   const { readValue, readList, rowErrors } = reader;
 
   const name = readName(reader, nameOrder);
-  const skipReason = findSkipReason(row, name, table);
+  const nameField = columnMapping.includes('lastName') ? 'lastName' : 'fullName';
+  const skipReason = findSkipReason(row, name, context);
   if (skipReason) {
-    const nameField = columnMapping.includes('lastName') ? 'lastName' : 'fullName';
     reader.addError(nameField, `${skipReason}. Row skipped.`);
     return { rowErrors };
+  }
+  if (isUncertainClientRow(row, name, context)) {
+    reader.addError(
+      nameField,
+      'Only a name, so this may be a heading, a footer or a cut-off row. Saved as a client.',
+    );
   }
 
   const { positions: positionsSchema, nationality: nationalitySchema } = clientInputSchema.shape;
@@ -137,7 +117,7 @@ export function parseRow(row: SheetRow, context: RowContext): RowResult {
     clubName,
     clubCountry: readValue('clubCountry', parseClubCountry),
     jiffStatus: readValue('jiffStatus', parseJiffStatus) ?? 'unknown',
-    phone: readValue('phone', (_text, { cell }) => parsePhone(cell)),
+    phone: readValue('phone', (_text, { cell }) => parsePhone(cell, { isCsv })),
     email: readValue('email', parseEmail),
     heightCm: readValue('heightCm', parseHeight),
     weightKg: readValue('weightKg', (text, { header }) => parseWeight(text, header)),
@@ -147,5 +127,10 @@ export function parseRow(row: SheetRow, context: RowContext): RowResult {
     archived: readValue('archived', parseBoolean) ?? false,
     contract,
   };
-  return { clientRow, needsContractStart, rowErrors };
+  return {
+    clientRow,
+    needsContractStart,
+    ambiguousName: findAmbiguousName(reader, name),
+    rowErrors,
+  };
 }

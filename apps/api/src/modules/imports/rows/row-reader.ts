@@ -14,6 +14,7 @@ import { isPlaceholder } from '../values/keywords';
 import { type ParseResult, rejectValue } from '../values/parse-result';
 
 export const FORMULA_ERROR = /^#[A-Z/0]+[!?]?$/;
+export const FORMULA_ERROR_REASON = 'The formula in this cell failed';
 
 type CellParser<Value> = (
   text: string,
@@ -59,7 +60,7 @@ export function createRowReader(
     const cell = row.cells[columnIndex] ?? '';
     const text = String(cell);
     if (!field || isPlaceholder(text)) return { value: null };
-    if (FORMULA_ERROR.test(text)) return rejectValue('The formula in this cell failed');
+    if (FORMULA_ERROR.test(text)) return rejectValue(FORMULA_ERROR_REASON);
     const maxLength = isListField(field) ? MAX_TEXT_LENGTH : MAX_NAME_LENGTH;
     if (text.length > maxLength) return rejectValue(`Longer than ${maxLength} characters`);
     return parseCell(text, { cell, header: getHeader(columnIndex) });

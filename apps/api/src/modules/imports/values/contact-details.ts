@@ -4,6 +4,7 @@ import { type Cell, toSingleLine } from '../files/sheet';
 import { type ParseResult, rejectValue } from './parse-result';
 
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+?\d+$/i;
+const PLAIN_INTEGER = /^[1-9]\d*$/;
 const FRENCH_NUMBER_WITHOUT_ZERO = /^[1-9]\d{8}$/;
 
 export function parseEmail(text: string): ParseResult<string> {
@@ -11,10 +12,12 @@ export function parseEmail(text: string): ParseResult<string> {
   return email ? { value: email } : rejectValue('Not an e-mail address');
 }
 
-export function parsePhone(cell: Cell): ParseResult<string> {
+export function parsePhone(cell: Cell, { isCsv }: { isCsv: boolean }): ParseResult<string> {
   const text = toSingleLine(String(cell));
   if (SCIENTIFIC_NOTATION.test(text)) return rejectValue('The spreadsheet rounded this number');
-  if (typeof cell === 'string') return { value: text };
+  // CSV has no cell types, so only the text shows that a value came from a number cell.
+  const isNumberCell = isCsv ? PLAIN_INTEGER.test(text) : typeof cell === 'number';
+  if (!isNumberCell) return { value: text };
   const phone = FRENCH_NUMBER_WITHOUT_ZERO.test(text) ? `0${text}` : text;
   return {
     value: phone,

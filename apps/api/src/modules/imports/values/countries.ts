@@ -44,9 +44,20 @@ function splitCountries(text: string, [separator, ...otherSeparators] = SEPARATO
   return words.every(findCountryCode) ? words : [text];
 }
 
+/** Adds a message when `value` contains a code that `text` may have meant otherwise. */
+function flagAmbiguousCode<Value extends string | string[]>(
+  value: Value,
+  text: string,
+): ParseResult<Value> {
+  const code = AMBIGUOUS_CODE.exec(text)?.[0].toUpperCase();
+  return code && value.includes(code)
+    ? { value, message: `Saved as ${getCountryName(code)}, whose code is ${code}.` }
+    : { value };
+}
+
 export function parseClubCountry(text: string): ParseResult<string> {
   const code = findCountryCode(text);
-  return code ? { value: code } : rejectValue('Not a country');
+  return code ? flagAmbiguousCode(code, text) : rejectValue('Not a country');
 }
 
 export function parseNationalities(text: string): ParseResult<string[]> {
@@ -61,11 +72,5 @@ export function parseNationalities(text: string): ParseResult<string[]> {
       message: `Only ${value.map(getCountryName).join(', ')} was recognised and saved.`,
     };
   }
-  const ambiguousCode = AMBIGUOUS_CODE.exec(text)?.[0].toUpperCase();
-  return ambiguousCode && value.includes(ambiguousCode)
-    ? {
-        value,
-        message: `Saved as ${getCountryName(ambiguousCode)}, whose code is ${ambiguousCode}.`,
-      }
-    : { value };
+  return flagAmbiguousCode(value, text);
 }

@@ -73,3 +73,17 @@ const NO_CLUB_KEYS = new Set(
 export function isNoClub(text: string): boolean {
   return NO_CLUB_KEYS.has(toCompactKey(text));
 }
+
+/** Plurals and collective nouns only, since Back and Hooker are also surnames. */
+const SECTION_HEADING_KEYS = new Set(
+  `players, coaches, staff, forwards, backs, props, hookers, locks, half-backs, front row,
+  second row, back row, goalkeepers, defenders, midfielders, strikers, joueurs, joueuses,
+  entraîneurs, avants, arrières, piliers, talonneurs, demis, trois-quarts, centres, ailiers,
+  gardiens, défenseurs, milieux, attaquants`
+    .split(',')
+    .map(toCompactKey),
+);
+
+export function isSectionHeading(text: string): boolean {
+  return SECTION_HEADING_KEYS.has(toCompactKey(text));
+}

@@ -1,6 +1,4 @@
-import { toSearchKey } from '@openside/domain';
-
-export type NameOrder = 'first_last' | 'last_first';
+import { type NameOrder, toSearchKey } from '@openside/domain';
 
 export interface PersonName {
   firstName: string;

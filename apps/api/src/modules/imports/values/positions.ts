@@ -10,6 +10,11 @@ const LIST_ITEM = /\s*"((?:[^"]|"")+)"|[^,;|\n]+/g;
 const WEAK_SEPARATOR = /[/+&]| (?:and|or|et|ou|-|–) /i;
 /** "3/4 aile" is a three-quarter back, not the shirt numbers 3 and 4. */
 const THREE_QUARTERS = /\b3\/4\b/g;
+/** The "demi de" of "1/2 de mêlée" and "1/2 d'ouverture". The last word alone is an alias. */
+const HALF_BACK_PREFIX = /(?:\b1\/2|½) ?(?:de |d['’ ] ?)?(?=m[eéèê]l|ouv)/gi;
+/** Two ordinals that share one noun, as in "2/3ème ligne" or "2ème ou 3ème ligne". */
+const ROW_PAIR =
+  /\b([1-3]) ?(?:[eéè]?[mr]e|[eè])? ?(?:[/+&-]|et|ou) ?([1-3]) ?(?:[eéè]?[mr]e|[eè])? lignes?/gi;
 
 function resolveCodes(text: string, sports: Sport[]): string[] {
   const shirtPosition = sports.includes('rugby') && RUGBY_SHIRT_POSITIONS[Number(text) - 1];
@@ -20,6 +25,8 @@ function resolveCodes(text: string, sports: Sport[]): string[] {
 function parseListItem(text: string, sports: Sport[]): string[] {
   const [firstPart = '', ...otherParts] = text
     .replace(THREE_QUARTERS, 'trois-quarts')
+    .replace(HALF_BACK_PREFIX, '')
+    .replace(ROW_PAIR, '$1e ligne/$2e ligne')
     .split(WEAK_SEPARATOR)
     .map((part) => part.trim());
   const firstCodes = resolveCodes(firstPart, sports);

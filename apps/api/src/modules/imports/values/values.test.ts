@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { NATIONALITY_COUNTRIES, POSITIONS, SPORTS } from '@openside/domain';
 
 import { parseEmail, parsePhone } from './contact-details';
-import { parseNationalities } from './countries';
+import { parseClubCountry, parseNationalities } from './countries';
 import { inferDateOrder, parseContractEndDate, parseDate } from './dates';
 import { isNoClub, parseJiffStatus } from './keywords';
 import { parseHeight, parseWeight } from './measurements';
@@ -79,6 +79,12 @@ testParser('the rugby position', (text) => parsePositions(text, ['rugby']), {
   'Pilier gauche / droit': ['LOOSEHEAD_PROP', 'TIGHTHEAD_PROP'],
   'Centre-Ailier': ['CENTRE', 'WING'],
   '10/12': ['FLY_HALF', 'CENTRE'],
+  '1/2 de mêlée': ['SCRUM_HALF'],
+  "1/2 d'ouverture / Arrière": ['FLY_HALF', 'FULL_BACK'],
+  '1/2/3': ['LOOSEHEAD_PROP', 'HOOKER', 'TIGHTHEAD_PROP'],
+  '2/3ème ligne': ['LOCK', 'BACK_ROW'],
+  '2ème/3ème ligne': ['LOCK', 'BACK_ROW'],
+  '2e ou 3e ligne aile': ['LOCK', 'FLANKER'],
   '3/4 aile': ['WING'],
   'Entraîneur touche et mêlée': ['Entraîneur touche et mêlée'],
 });
@@ -116,6 +122,12 @@ testParser('the message for the nationality', (text) => parseNationalities(text)
   'France / Atlantis': 'Only France was recognised and saved.',
 });
 
+testParser('the message for the club country', (text) => parseClubCountry(text).message, {
+  SA: 'Saved as Saudi Arabia, whose code is SA.',
+  NA: 'Saved as Namibia, whose code is NA.',
+  Namibia: undefined,
+});
+
 testParser('the JIFF status', (text) => parseJiffStatus(text).value, {
   Oui: 'yes',
   yes: 'yes',
@@ -151,14 +163,20 @@ test('a header in pounds sets the unit of a weight', () => {
   assert.equal(parseWeight('210', 'Weight (lbs)').value, 95);
 });
 
-test('a French phone number in a number cell regains its zero and is listed', () => {
-  const { value, message } = parsePhone(639981234);
-  assert.equal(value, '0639981234');
-  assert.match(message, /Stored as a number/);
+for (const [format, cell] of Object.entries({ XLSX: 639981234, CSV: '639981234' })) {
+  test(`a French phone number from ${format} regains its zero and is listed`, () => {
+    const { value, message } = parsePhone(cell, { isCsv: format === 'CSV' });
+    assert.equal(value, '0639981234');
+    assert.match(message, /Stored as a number/);
+  });
+}
+
+test('a phone number in a text cell of a workbook is kept as typed', () => {
+  assert.deepEqual(parsePhone('639981234', { isCsv: false }), { value: '639981234' });
 });
 
 test('a phone number in scientific notation is left empty', () => {
-  assert.equal(parsePhone('3,36399E+10').value, null);
+  assert.equal(parsePhone('3,36399E+10', { isCsv: true }).value, null);
 });
 
 testParser('the e-mail address', (text) => parseEmail(text).value, {

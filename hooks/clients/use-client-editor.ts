@@ -1,10 +1,13 @@
-import { clientInputSchema, findNamesake } from '@openside/domain';
+import { type Client, clientInputSchema, findNamesake } from '@openside/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
 
 import type { EditorOf } from '../forms/use-editor';
 import { useRecordEditor } from '../forms/use-record-editor';
 import { useCurrentAgent } from '../use-current-agent';
+import { useRecord } from '../use-replica';
 import { useClientSummaries } from './use-client-summaries';
 
 interface ClientEditor extends EditorOf<typeof clientInputSchema> {
@@ -13,14 +16,29 @@ interface ClientEditor extends EditorOf<typeof clientInputSchema> {
   duplicateName: string | undefined;
 }
 
+type ClientValues = z.input<typeof clientInputSchema>;
+
+/**
+ * Ignores what was typed in the fields that only a player's form shows. The form itself keeps
+ * those values, so they reappear when `type` changes back.
+ */
+function revertHiddenFields(values: ClientValues, storedClient: Client | undefined): ClientValues {
+  if (values.type === 'player') return values;
+  const { jiffStatus, heightCm, weightKg } = storedClient ?? {};
+  return { ...values, jiffStatus, heightCm, weightKg };
+}
+
 export function useClientEditor(clientId: string | undefined): ClientEditor {
   const navigation = useNavigation();
   const agent = useCurrentAgent();
   const summaries = useClientSummaries();
+  const storedClient = useRecord('clients', clientId);
 
   const editor = useRecordEditor({
     collection: 'clients',
-    schema: clientInputSchema,
+    schema: z
+      .transform((values: ClientValues) => revertHiddenFields(values, storedClient))
+      .pipe(clientInputSchema),
     noun: 'Client',
     recordId: clientId,
     getValues: (client) =>
@@ -38,11 +56,17 @@ export function useClientEditor(clientId: string | undefined): ClientEditor {
     },
   });
 
+  const { control, clearErrors } = editor.form;
   const [type, firstName = '', lastName] = useWatch({
-    control: editor.form.control,
+    control,
     name: ['type', 'firstName', 'lastName'],
   });
   const duplicate = findNamesake(summaries, { id: editor.recordId, firstName, lastName });
+  const isPlayer = type === 'player';
 
-  return { ...editor, isPlayer: type === 'player', duplicateName: duplicate?.name };
+  useEffect(() => {
+    if (!isPlayer) clearErrors(['jiffStatus', 'heightCm', 'weightKg']);
+  }, [isPlayer, clearErrors]);
+
+  return { ...editor, isPlayer, duplicateName: duplicate?.name };
 }

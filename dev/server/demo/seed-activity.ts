@@ -1,7 +1,13 @@
-import { addDays, type ListStatus, type SubmissionStatus } from '@openside/domain';
+import {
+  addDays,
+  DAY_MS,
+  type ListStatus,
+  MINUTE_MS,
+  type SubmissionStatus,
+} from '@openside/domain';
 
 import { insertRecord, updateRecord } from '../../../apps/api/src/db/records';
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../../apps/api/src/lib/clock';
+import { addMilliseconds } from '../../../apps/api/src/lib/clock';
 import { createList, recordListEvent } from '../../../apps/api/src/modules/lists/service';
 import { createOpportunity } from '../../../apps/api/src/modules/market/opportunity-service';
 import { createSubmission } from '../../../apps/api/src/modules/market/submission-service';

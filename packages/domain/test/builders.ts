@@ -29,15 +29,6 @@ export const buildClient = createBuilder({
   mandateEndDate: null,
 });
 
-export const buildEligibility = createBuilder({
-  clientId: randomUUID(),
-  country: 'FR',
-  status: 'eligible',
-  note: null,
-});
-
-export const buildCompetition = createBuilder({ name: 'Élite', country: 'FR', level: 1 });
-
 export const buildClub = createBuilder({
   name: 'Stade Valmontois',
   country: 'FR',
@@ -100,12 +91,4 @@ export const buildNote = createBuilder({
   authorId: randomUUID(),
   body: 'Called the coach',
   createdAt: TIMESTAMP,
-});
-
-export const buildTodo = createBuilder({
-  agentId: randomUUID(),
-  text: 'Call the club',
-  dueDate: null,
-  clientId: null,
-  done: false,
 });

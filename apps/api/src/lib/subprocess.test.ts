@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { MINUTE_MS } from './clock';
+import { MINUTE_MS } from '@openside/domain';
+
 import { createSubprocessRunner, SubprocessLimitError } from './subprocess';
 
 function createRunner(context, taskTimeoutMs = MINUTE_MS) {

@@ -1,8 +1,8 @@
 import rateLimit from '@fastify/rate-limit';
+import { MINUTE_MS } from '@openside/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { Dependencies } from '../dependencies';
-import { MINUTE_MS } from '../lib/clock';
 import { ProblemError } from '../lib/problem-error';
 import { type ActiveSession, createSessionResolver } from '../modules/auth/session-service';
 

@@ -34,7 +34,7 @@ export function resolvePositionCodes(text: string, sport?: Sport): string[] {
  * Expands a position to the single positions that it covers; free text becomes its search key.
  * Two positions match when their keys intersect, so a group matches its members in both directions.
  */
-export function getPositionKeys(position: string): string[] {
+function getPositionKeys(position: string): string[] {
   const cataloguePosition = POSITIONS_BY_CODE.get(position);
   if (cataloguePosition) return cataloguePosition.memberCodes ?? [position];
   const codes = resolvePositionCodes(position);

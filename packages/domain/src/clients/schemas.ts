@@ -68,7 +68,6 @@ export const eligibilityInputSchema = z.object({
   status: z.enum(ELIGIBILITY_STATUSES, 'Choose a status').default('eligible'),
   note: createOptionalTextSchema(MAX_TEXT_LENGTH),
 });
-export type EligibilityInput = z.output<typeof eligibilityInputSchema>;
 
 export const eligibilitySchema = eligibilityInputSchema.extend(recordFields);
 export type Eligibility = z.output<typeof eligibilitySchema>;
@@ -85,7 +84,6 @@ export const careerEntryInputSchema = z
     path: ['to'],
     error: 'The end cannot be before the start',
   });
-export type CareerEntryInput = z.output<typeof careerEntryInputSchema>;
 
 export const careerEntrySchema = careerEntryInputSchema.safeExtend(recordFields);
 export type CareerEntry = z.output<typeof careerEntrySchema>;

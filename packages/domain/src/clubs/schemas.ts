@@ -22,7 +22,6 @@ export const competitionInputSchema = z.object({
   country: sportingCountryCodeSchema,
   level: levelSchema,
 });
-export type CompetitionInput = z.output<typeof competitionInputSchema>;
 
 export const competitionSchema = competitionInputSchema.extend(recordFields);
 export type Competition = z.output<typeof competitionSchema>;
@@ -35,7 +34,6 @@ export const clubInputSchema = z.object({
   contactEmail: optionalEmailSchema,
   contactPhone: createOptionalTextSchema(MAX_NAME_LENGTH),
 });
-export type ClubInput = z.output<typeof clubInputSchema>;
 
 export const clubSchema = clubInputSchema.extend(recordFields);
 export type Club = z.output<typeof clubSchema>;

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { createNameSchema, idSchema, recordFields, timestampSchema } from '../common';
 
 export const documentInputSchema = z.object({ title: createNameSchema('Enter a title') });
-export type DocumentInput = z.output<typeof documentInputSchema>;
 
 /** The server's `storagePath` is deliberately absent: it is never sent. */
 export const documentSchema = documentInputSchema.extend({

@@ -6,7 +6,7 @@ import type { Opportunity } from './schemas';
 const MAX_SUGGESTION_COUNT = 10;
 const MAX_LEVEL_DISTANCE = 1;
 
-export interface SuggestionCriteria {
+interface SuggestionCriteria {
   opportunity: Opportunity;
   submittedClientIds: ReadonlySet<string>;
   isJiffOnly: boolean;

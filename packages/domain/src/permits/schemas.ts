@@ -28,7 +28,6 @@ export const permitInputSchema = z
     path: ['expiryDate'],
     error: 'The expiry date must be after the issue date',
   });
-export type PermitInput = z.output<typeof permitInputSchema>;
 
 export const permitSchema = permitInputSchema.safeExtend(recordFields);
 export type Permit = z.output<typeof permitSchema>;

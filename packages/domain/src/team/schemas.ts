@@ -28,7 +28,6 @@ export const agentSchema = z.object({
 export type Agent = z.output<typeof agentSchema>;
 
 export const inviteInputSchema = z.object({ email: emailSchema });
-export type InviteInput = z.output<typeof inviteInputSchema>;
 
 export const profileSchema = z.object({ name: createNameSchema('Enter your name') });
 

@@ -1,7 +1,6 @@
-import { getExportFileName, toCalendarDate, XLSX_MIME_TYPE } from '@openside/domain';
+import { getExportFileName, MINUTE_MS, toCalendarDate, XLSX_MIME_TYPE } from '@openside/domain';
 
 import type { ApiPlugin } from '../../dependencies';
-import { MINUTE_MS } from '../../lib/clock';
 import { createSubprocessRunner } from '../../lib/subprocess';
 import { ADMIN_ACCESS } from '../../plugins/access-control';
 import type { ExportRequest } from './export-process';

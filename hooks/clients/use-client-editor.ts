@@ -1,4 +1,4 @@
-import { type Client, clientInputSchema, findNamesake } from '@openside/domain';
+import { type Client, clientInputSchema, findClientWithSameName } from '@openside/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -61,7 +61,7 @@ export function useClientEditor(clientId: string | undefined): ClientEditor {
     control,
     name: ['type', 'firstName', 'lastName'],
   });
-  const duplicate = findNamesake(summaries, { id: editor.recordId, firstName, lastName });
+  const duplicate = findClientWithSameName(summaries, { id: editor.recordId, firstName, lastName });
   const isPlayer = type === 'player';
 
   useEffect(() => {

@@ -14,7 +14,7 @@ export function getClientNameKey(client: ClientName): string {
 }
 
 /** Returns another client with the same name key as `candidate`. */
-export function findNamesake(
+export function findClientWithSameName(
   summaries: readonly ClientSummary[],
   candidate: ClientName & { id: string },
 ): ClientSummary | undefined {

@@ -32,7 +32,7 @@ export interface ImportPlan {
   newClients: PlannedClient[];
   newClubs: ClubIdentity[];
   duplicates: ImportDuplicateRow[];
-  /** True when `defaultClubCountry` gives a new club its country or selects among namesakes. */
+  /** True when `defaultClubCountry` locates a new club or selects among clubs of one name. */
   needsClubCountry: boolean;
 }
 
@@ -59,16 +59,18 @@ export function planImport(
 
   function resolveClub(name: string, rowCountry: string | null): ClubIdentity {
     const key = toCompactKey(name);
-    const namesakes = clubsByKey.get(key) ?? [];
-    if (!rowCountry && namesakes.length === 1 && namesakes[0]) return namesakes[0];
+    const clubsWithSameName = clubsByKey.get(key) ?? [];
+    if (!rowCountry && clubsWithSameName.length === 1 && clubsWithSameName[0]) {
+      return clubsWithSameName[0];
+    }
 
     plan.needsClubCountry ||= !rowCountry;
     const country = rowCountry ?? defaultClubCountry ?? null;
-    const matchingClub = namesakes.find((club) => club.country === country);
+    const matchingClub = clubsWithSameName.find((club) => club.country === country);
     if (matchingClub) return matchingClub;
 
     const newClub = { id: crypto.randomUUID(), name, country };
-    clubsByKey.set(key, [...namesakes, newClub]);
+    clubsByKey.set(key, [...clubsWithSameName, newClub]);
     plan.newClubs.push(newClub);
     return newClub;
   }

@@ -5,14 +5,15 @@ import { COLLECTION_NAMES } from '@openside/domain';
 import { findRecords } from '../../apps/api/src/db/records';
 import { getEditIndex } from './edit-log';
 
+function indexRecords(records) {
+  return new Map(records.map((record) => [record.id, record]));
+}
+
 export async function assertReplicaEqualsDatabase(device, database) {
   for (const collection of COLLECTION_NAMES) {
     const filter = collection === 'todos' ? { agentId: device.agent.id } : {};
     const records = await findRecords(database.reader, collection, filter);
-    assert.deepEqual(
-      device.getReplica()[collection],
-      new Map(records.map((record) => [record.id, record])),
-    );
+    assert.deepEqual(indexRecords(device.getReplica()[collection].values()), indexRecords(records));
   }
 }
 

@@ -5,12 +5,10 @@ import type { FastifyInstance } from 'fastify';
 
 import { createApp } from '../../apps/api/src/app';
 import { parseConfig } from '../../apps/api/src/config';
-import { findRecords } from '../../apps/api/src/db/records';
 import { openDependencies } from '../../apps/api/src/dependencies';
 import { DEVICE_HOST, LOOPBACK_HOST, PORTS } from './addresses';
 import { DEMO_AGENCY_NAME } from './demo/logins';
 import { seedDemoAgency } from './demo/seed-agency';
-import { seedDocuments } from './demo/seed-documents';
 import { ensureDatabase } from './postgres';
 
 const DATABASE_NAME = process.env.DEV_DATABASE_NAME ?? 'openside_dev';
@@ -49,9 +47,7 @@ export async function startDevApi(): Promise<() => Promise<void>> {
     ...config,
     PUBLIC_URL: `http://${DEVICE_HOST}:${PORTS.api}`,
   });
-  const isEmpty = (await findRecords(dependencies.database.reader, 'agents')).length === 0;
   await seedDemoAgency(dependencies);
-  if (isEmpty) await seedDocuments(dependencies);
 
   const app = await createApp(dependencies, allowPreviewAccess);
   await app.listen({

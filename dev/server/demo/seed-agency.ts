@@ -8,6 +8,7 @@ import { type DemoContext, readDemoTable } from './demo-context';
 import { DEMO_AGENTS, DEMO_PASSWORD } from './logins';
 import { seedActivity } from './seed-activity';
 import { seedClients } from './seed-clients';
+import { seedDocuments } from './seed-documents';
 
 interface ClubRow {
   competition: string;
@@ -60,7 +61,8 @@ async function seedClubs({ transaction, idsByName }: DemoContext): Promise<void>
 }
 
 /** Fills an empty database with an invented agency, dated relative to today. */
-export async function seedDemoAgency({ database, clock }: Dependencies): Promise<void> {
+export async function seedDemoAgency(dependencies: Dependencies): Promise<void> {
+  const { database, clock } = dependencies;
   if ((await findRecords(database.reader, 'agents')).length > 0) return;
   const now = clock.getTimestamp();
   const passwordHash = await hashPassword(DEMO_PASSWORD);
@@ -72,4 +74,5 @@ export async function seedDemoAgency({ database, clock }: Dependencies): Promise
     await seedClients(context);
     await seedActivity(context, now);
   });
+  await seedDocuments(dependencies);
 }

@@ -37,5 +37,6 @@ function createProject(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   testTimeout: 90_000,
-  workerIdleMemoryLimit: '1500MB',
+  // A worker with a larger heap exits too slowly, and jest then reports it as leaking.
+  workerIdleMemoryLimit: '400MB',
 };

@@ -70,7 +70,15 @@ export function useListEditor(params: ListEditorParams): ListEditor {
     noun: 'List',
     recordId: params.listId,
     newRecordId: params.newListId,
-    getValues: (list) => list ?? newListValues,
+    getValues(list, replica) {
+      if (!list || params.listId) return list ?? newListValues;
+      // A conflict reloads a new list that an earlier attempt stored.
+      const entries = replica.entries
+        .values()
+        .filter(({ listId }) => listId === list.id)
+        .sort((left, right) => left.order - right.order);
+      return { ...list, clientIds: entries.map(({ clientId }) => clientId) };
+    },
     onSaved: params.listId ? undefined : ({ id }) => openCreatedList(id),
   });
   const { control, getValues, setValue } = editor.form;

@@ -9,7 +9,7 @@ import {
   type PermissionStatus,
   type ReminderState,
 } from '@/stores/reminder-store';
-import { selectDeadlines } from '@/stores/selectors/deadlines';
+import { selectDeadlines, selectDeadlinesByClientId } from '@/stores/selectors/deadlines';
 import { createSerialExecutor } from '@/utils/serial-executor';
 
 import type { ServiceContext } from '../service-context';
@@ -27,13 +27,6 @@ export interface ReminderService {
   requestPermission(): Promise<void>;
 }
 
-function haveSourcesChanged(state: RecordState, previousState: RecordState): boolean {
-  return (
-    state.isLoaded !== previousState.isLoaded ||
-    selectDeadlines(state.replica, null) !== selectDeadlines(previousState.replica, null)
-  );
-}
-
 export function createReminderService(context: ServiceContext): ReminderService {
   const { adapters, stores } = context;
   const store = createReminderStore();
@@ -42,6 +35,7 @@ export function createReminderService(context: ServiceContext): ReminderService 
   const runSerially = createSerialExecutor();
   /** The agent whom `store` describes. It follows the session in task order. */
   let agentId: string | null = null;
+  let observedDeadlines: object | null = null;
   let requestState: 'idle' | 'pending' | 'settled' = 'idle';
 
   function enqueueTask(task: () => Promise<void>): Promise<void> {
@@ -83,6 +77,12 @@ export function createReminderService(context: ServiceContext): ReminderService 
     return enqueueTask(runReconciliation);
   }
 
+  function handleRecordChange({ replica, isLoaded }: RecordState): void {
+    const deadlines = isLoaded ? selectDeadlinesByClientId(replica) : null;
+    if (deadlines !== observedDeadlines) void reconcileReminders();
+    observedDeadlines = deadlines;
+  }
+
   async function showPermissionPrompt(): Promise<void> {
     const { isGranted, canAskAgain } = await adapters.notifications.getPermission();
     if (!isGranted && canAskAgain) await adapters.notifications.requestPermission();
@@ -99,9 +99,7 @@ export function createReminderService(context: ServiceContext): ReminderService 
             void enqueueTask(() => switchAgent(session?.agent.id ?? null));
           }
         }),
-        stores.records.subscribe((state, previousState) => {
-          if (haveSourcesChanged(state, previousState)) void reconcileReminders();
-        }),
+        stores.records.subscribe(handleRecordChange),
         stores.calendar.subscribe(() => void reconcileReminders()),
         adapters.appState.subscribe((state) => {
           if (state === 'active') void reconcileReminders();

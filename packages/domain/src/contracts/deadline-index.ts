@@ -1,5 +1,5 @@
 import type { Client } from '../clients';
-import { type CalendarDate, groupItems } from '../common';
+import { type CalendarDate, groupItems, sortByKey } from '../common';
 import type { CollectionName, RecordTypes, Replica } from '../sync';
 import { type ContractSummary, getLatestContractEnd, summarizeContracts } from './contract-summary';
 import { type Deadline, listClientDeadlines } from './deadlines';
@@ -17,6 +17,13 @@ export interface DeadlineIndex {
 }
 
 const NO_RECORDS: readonly never[] = [];
+
+/** The index keeps this order, so that deadlines on one date are listed by name. */
+function listClientIdsByName({ clients }: Replica): Set<string> {
+  return new Set(
+    sortByKey(clients.values(), ({ lastName }) => lastName.toLowerCase()).map(({ id }) => id),
+  );
+}
 
 function findAffectedClientIds(previous: Replica, next: Replica): Set<string> {
   /** Returns the old and the new version of each changed record. */
@@ -54,7 +61,7 @@ function groupActiveContracts(
 export function buildDeadlineIndex(replica: Replica, previousIndex?: DeadlineIndex): DeadlineIndex {
   const clientIds = previousIndex?.byClientId.size
     ? findAffectedClientIds(previousIndex.replica, replica)
-    : new Set(replica.clients.values().map(({ id }) => id));
+    : listClientIdsByName(replica);
   if (previousIndex && clientIds.size === 0) return { ...previousIndex, replica };
 
   const contractsByClientId = groupActiveContracts(replica, clientIds);

@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import type { StackParamList } from '@/navigation/param-lists';
+import { selectEntries } from '@/stores/selectors/lists';
 import {
   getSubmittedNames,
   type MarketRow,
@@ -73,10 +74,7 @@ export function useListEditor(params: ListEditorParams): ListEditor {
     getValues(list, replica) {
       if (!list || params.listId) return list ?? newListValues;
       // A conflict reloads a new list that an earlier attempt stored.
-      const entries = replica.entries
-        .values()
-        .filter(({ listId }) => listId === list.id)
-        .sort((left, right) => left.order - right.order);
+      const entries = selectEntries(replica, list.id);
       return { ...list, clientIds: entries.map(({ clientId }) => clientId) };
     },
     onSaved: params.listId ? undefined : ({ id }) => openCreatedList(id),

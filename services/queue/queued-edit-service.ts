@@ -46,7 +46,8 @@ export function createQueuedEditService(
   /** Only the server's `reason` proves a deletion: the replica may not be loaded yet. */
   function retargetEdit(edit: QueuedEdit, reason: RejectionReason): QueuedEdit {
     if (edit.operation === 'delete') return edit;
-    if (reason === 'deleted') return { ...patchRecord(edit, createIdentity()), operation: 'create' };
+    if (reason === 'deleted')
+      return { ...patchRecord(edit, createIdentity()), operation: 'create' };
     const storedRecord = stores.records.getState().replica[edit.collection].get(edit.record.id);
     return storedRecord ? patchRecord(edit, { updatedAt: storedRecord.updatedAt }) : edit;
   }
@@ -65,6 +66,7 @@ export function createQueuedEditService(
     },
     updateTodo: (record) => enqueueEdit({ collection: 'todos', operation: 'update', record }),
     deleteTodo: (record) => enqueueEdit({ collection: 'todos', operation: 'delete', record }),
-    retryMutation: ({ mutationId, reason, ...edit }) => enqueueEdit(retargetEdit(detachMissingParents(edit), reason), mutationId),
+    retryMutation: ({ mutationId, reason, ...edit }) =>
+      enqueueEdit(retargetEdit(detachMissingParents(edit), reason), mutationId),
   };
 }

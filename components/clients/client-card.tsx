@@ -1,11 +1,13 @@
 import type { ClientSummary } from '@openside/domain';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/primitives/avatar';
 import { PressableCard } from '@/components/primitives/card';
 import { CheckMark } from '@/components/primitives/check-mark';
 import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
+import { useLayout } from '@/hooks/use-layout';
 import { useToday } from '@/hooks/use-today';
 import { getClubLabel, getContractEndLabel } from '@/utils/client-labels';
 import { joinDetails } from '@/utils/format';
@@ -28,7 +30,11 @@ export const ClientCard = memo(function ClientCard({
   onPress,
 }: ClientCardProps): ReactElement {
   const today = useToday();
+  const { isTablet, isWide } = useLayout();
   const { client, name, contractEnd } = summary;
+  // On a wide window the list is a narrow pane again.
+  const hasTagColumn = isTablet && !isWide;
+  const tags = <ClientTags client={client} />;
 
   return (
     <PressableCard
@@ -51,9 +57,14 @@ export const ClientCard = memo(function ClientCard({
               )}
             </Text>
           </Column>
-          <ClientTags client={client} />
+          {!hasTagColumn && tags}
         </Column>
+        {hasTagColumn && <Column style={styles.tagColumn}>{tags}</Column>}
       </Row>
     </PressableCard>
   );
+});
+
+const styles = StyleSheet.create({
+  tagColumn: { width: '35%' },
 });

@@ -13,6 +13,8 @@ import { joinDetails } from '@/utils/format';
 
 import { ClientTags } from './client-tags';
 
+const LONG_NAME_LENGTH = 32;
+
 export function ClientSummaryCard({ summary }: { summary: ClientSummary }): ReactElement {
   const { client, name } = summary;
   const today = useToday();
@@ -23,7 +25,7 @@ export function ClientSummaryCard({ summary }: { summary: ClientSummary }): Reac
       <Row gap="md">
         <Avatar name={name} size={80} />
         <Column fill gap="xs">
-          <Text variant="detailName" selectable>
+          <Text variant={name.length > LONG_NAME_LENGTH ? 'heading' : 'detailName'} selectable>
             {name}
           </Text>
           <Text variant="subtitle" color="textSecondary">

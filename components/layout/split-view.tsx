@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '@/hooks/use-layout';
@@ -8,17 +8,23 @@ const LIST_PANE_WIDTH = 400;
 
 interface SplitViewProps {
   list: ReactNode;
-  /** Null when nothing is selected. */
-  detail: ReactElement | null;
+  selectedId: string | null;
+  /** The detail is mounted anew for each id. */
+  renderDetail(id: string): ReactElement;
   /** Fills the detail pane of a wide window when nothing is selected. */
   emptyDetail: ReactNode;
 }
 
 /** A list beside its detail. Both panes stay mounted across a resize, so their state survives. */
-export function SplitView({ list, detail, emptyDetail }: SplitViewProps): ReactElement {
+export function SplitView({
+  list,
+  selectedId,
+  renderDetail,
+  emptyDetail,
+}: SplitViewProps): ReactElement {
   const { isWide } = useLayout();
   const colors = useColors();
-  const isListHidden = !isWide && detail !== null;
+  const isListHidden = !isWide && selectedId !== null;
   const listStyle = isWide ? [styles.listPane, { borderColor: colors.borderDefault }] : styles.pane;
 
   return (
@@ -30,8 +36,12 @@ export function SplitView({ list, detail, emptyDetail }: SplitViewProps): ReactE
       >
         {list}
       </View>
-      <View style={[styles.pane, styles.centered, !isWide && !detail && styles.hidden]}>
-        {detail ?? emptyDetail}
+      <View style={[styles.pane, styles.centered, !isWide && !selectedId && styles.hidden]}>
+        {selectedId ? (
+          <Fragment key={selectedId}>{renderDetail(selectedId)}</Fragment>
+        ) : (
+          emptyDetail
+        )}
       </View>
     </View>
   );

@@ -25,7 +25,7 @@ export function NoteComposer(subject: NoteSubject): ReactElement {
         <Text variant="caption" aria-live="polite" color={error ? 'statusError' : 'textSecondary'}>
           {error ?? 'Notes appear in the agency’s feed.'}
         </Text>
-        <Button label="Post note" compact onPress={handlePost} />
+        <Button label="Post note" variant="secondary" compact onPress={handlePost} />
       </Row>
     </Column>
   );

@@ -82,15 +82,8 @@ export function ClientsScreen(): ReactElement {
   return (
     <SplitView
       list={list}
-      detail={
-        detail.selectedId ? (
-          <ClientDetail
-            key={detail.selectedId}
-            clientId={detail.selectedId}
-            onBack={detail.handleBack}
-          />
-        ) : null
-      }
+      selectedId={detail.selectedId}
+      renderDetail={(clientId) => <ClientDetail clientId={clientId} onBack={detail.handleBack} />}
       emptyDetail={
         <EmptyState
           icon="person-outline"

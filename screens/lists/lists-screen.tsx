@@ -74,16 +74,10 @@ export function ListsScreen(): ReactElement {
   return (
     <SplitView
       list={list}
-      detail={
-        detail.selectedId ? (
-          <ListDetail
-            key={detail.selectedId}
-            listId={detail.selectedId}
-            onBack={detail.handleBack}
-            onDeleted={detail.handleClose}
-          />
-        ) : null
-      }
+      selectedId={detail.selectedId}
+      renderDetail={(listId) => (
+        <ListDetail listId={listId} onBack={detail.handleBack} onDeleted={detail.handleClose} />
+      )}
       emptyDetail={
         <EmptyState
           icon="list-outline"

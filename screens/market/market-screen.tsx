@@ -56,16 +56,14 @@ export function MarketScreen(): ReactElement {
   return (
     <SplitView
       list={list}
-      detail={
-        detail.selectedId ? (
-          <OpportunityDetail
-            key={detail.selectedId}
-            opportunityId={detail.selectedId}
-            onBack={detail.handleBack}
-            onDeleted={detail.handleClose}
-          />
-        ) : null
-      }
+      selectedId={detail.selectedId}
+      renderDetail={(opportunityId) => (
+        <OpportunityDetail
+          opportunityId={opportunityId}
+          onBack={detail.handleBack}
+          onDeleted={detail.handleClose}
+        />
+      )}
       emptyDetail={
         <EmptyState
           icon="briefcase-outline"

@@ -20,13 +20,16 @@ export function DeadlineTags({ deadline, marksFinalYear }: DeadlineTagsProps): R
   const summary = 'summary' in deadline ? deadline.summary : undefined;
 
   const tags: BadgeProps[] = [];
-  if (marksFinalYear && summary && isInFinalYear(summary.effectiveEndDate, today))
+  if (marksFinalYear && summary && isInFinalYear(summary.effectiveEndDate, today)) {
     tags.push({ label: 'Final year', tone: 'info' });
-  if (summary?.options.some(isMissingExtensionEnd))
+  }
+  if (summary?.options.some(isMissingExtensionEnd)) {
     tags.push({ label: 'Needs new end date', tone: 'warning' });
+  }
   if (nextClub) tags.push({ label: `Next: ${nextClub.name}`, tone: 'success' });
-  if (deadline.kind === 'permit' && deadline.isRenewed)
+  if (deadline.kind === 'permit' && deadline.isRenewed) {
     tags.push({ label: 'Renewed', tone: 'success' });
+  }
 
   if (tags.length === 0) return null;
   return (

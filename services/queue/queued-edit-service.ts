@@ -46,8 +46,9 @@ export function createQueuedEditService(
   /** Only the server's `reason` proves a deletion: the replica may not be loaded yet. */
   function retargetEdit(edit: QueuedEdit, reason: RejectionReason): QueuedEdit {
     if (edit.operation === 'delete') return edit;
-    if (reason === 'deleted')
+    if (reason === 'deleted') {
       return { ...patchRecord(edit, createIdentity()), operation: 'create' };
+    }
     const storedRecord = stores.records.getState().replica[edit.collection].get(edit.record.id);
     return storedRecord ? patchRecord(edit, { updatedAt: storedRecord.updatedAt }) : edit;
   }

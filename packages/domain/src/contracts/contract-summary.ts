@@ -69,8 +69,9 @@ export function summarizeContracts(
 export function getLatestContractEnd(summaries: readonly ContractSummary[]): CalendarDate | null {
   let latestEnd: CalendarDate | null = null;
   for (const { contract, effectiveEndDate } of summaries) {
-    if (contract.status === 'active' && effectiveEndDate > (latestEnd ?? ''))
+    if (contract.status === 'active' && effectiveEndDate > (latestEnd ?? '')) {
       latestEnd = effectiveEndDate;
+    }
   }
   return latestEnd;
 }

@@ -81,8 +81,9 @@ export function listClientDeadlines(
   appendContractDeadlines(deadlines, client, contracts);
   appendPermitDeadlines(deadlines, client, permits);
   const { id: sourceId, mandateEndDate: date } = client;
-  if (date)
+  if (date) {
     deadlines.push({ kind: 'mandate', sourceId, date, leadDays: MANDATE_LEAD_DAYS, client });
+  }
   return deadlines;
 }
 

@@ -54,7 +54,6 @@ const exitTermsSchema = z.object({
 });
 
 export const exitInputSchema = exitTermsSchema.extend({ contractId: idSchema });
-export type ExitInput = z.output<typeof exitInputSchema>;
 
 export const exitSchema = exitInputSchema.extend(recordFields);
 export type EarlyExit = z.output<typeof exitSchema>;
